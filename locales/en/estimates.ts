@@ -1,0 +1,37 @@
+export const estimates = {
+  title: { yield: 'Rice yield · pre-harvest', biomass: 'Rice biomass · during growth' },
+  action: { yield: 'Estimate rice yield', biomass: 'Estimate rice biomass' },
+  again: { yield: 'Estimate rice yield again', biomass: 'Estimate rice biomass again' },
+  badge: { yield: 'Yield %{value}', biomass: 'Biomass %{value}' },
+  measurement: { yield: 'Estimated yield', biomass: 'Estimated biomass' },
+  warning: 'Estimate; accuracy varies with shooting conditions',
+  confidence: { low: 'Low confidence', medium: 'Medium confidence', high: 'High confidence' },
+  loweredByTilt: 'Confidence lowered: the camera was tilted %{degrees}°, more than 10°.',
+  model: 'Model %{version}',
+  pending: 'Estimating…',
+  pendingHint: 'Up to 30 seconds. You can leave this screen.',
+  failed: 'Estimate failed',
+  confirmTitle: 'Is this rice, seen from above?',
+  confirmMessage:
+    'The photo must show a rice canopy, taken from 80–90 cm directly above. It will be sent to the estimation service.',
+  confirmAction: 'Send photo',
+  replaceMessage: 'The new result will replace %{value}. If it fails, this one is kept.',
+  replaceAction: 'Replace estimate',
+  blocker: {
+    notConfigured: 'This build of Tillerlog has no estimation service',
+    switchedOff: 'Estimation is switched off',
+    offline: 'Estimation needs a connection',
+  },
+  goToSettings: 'Go to Settings',
+  errors: {
+    TIMEOUT: 'No answer within 30 seconds. Try again with a better connection.',
+    NOT_RICE: 'The service did not find a rice canopy. Retake the photo from directly above.',
+    REFUSED: 'The service refused this photo. If it happens again, ask whoever runs the service.',
+    SERVICE_UNAVAILABLE: 'The service is busy or down. Try again later.',
+    INVALID_RESPONSE:
+      'The answer made no sense. Try again, and check whether your Wi-Fi needs a sign-in.',
+    NETWORK: 'The service could not be reached. Check your connection and try again.',
+    PHOTO_MISSING: 'The photo file is missing. Edit the record and retake the photo.',
+    INTERRUPTED: 'The estimate was interrupted before it finished. Try again.',
+  },
+};

@@ -1,0 +1,32 @@
+export const exporting = {
+  title: 'Export',
+  exportCsv: 'Export CSV',
+  exportZip: 'Export ZIP',
+  nothingTitle: 'Nothing to export',
+  nothingMessage: 'This folder has no records yet.',
+  description: 'One row for each record, ready for Excel, R or Python.',
+  inactiveItems: 'Include inactive items',
+  inactiveItemsHint: 'Adds a column for each item that is switched off.',
+  photoColumn: 'Include photo file names',
+  photoColumnHint: 'Adds the photo_file column.',
+  photos: 'Include photos',
+  photosHint: 'Shares a ZIP with the CSV and the photos.',
+  measuring: 'Working out the size…',
+  photosSize: '%{photos}, about %{size}.',
+  parts: 'They go into %{count} ZIP files of up to 2 GB, each with the CSV.',
+  missingPhotos: {
+    one: '1 photo is missing from this device. Its record is exported without it.',
+    other: '%{count} photos are missing from this device. Their records are exported without them.',
+  },
+  progress: {
+    records: 'Writing record %{completedCount} of %{totalCount}',
+    photos: 'Adding photo %{completedCount} of %{totalCount}',
+  },
+  starting: 'Starting…',
+  cancelled: 'Export cancelled',
+  failed: 'Not exported. %{cause}',
+  insufficientSpace:
+    'The export needs %{required} but only %{available} is free. Free some space, or export without photos.',
+  ready: { one: 'Your file is ready', other: 'Your %{count} files are ready. Share each one.' },
+  shareFile: 'Share %{name}',
+};

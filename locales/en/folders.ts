@@ -1,0 +1,30 @@
+export const folders = {
+  title: 'Folders',
+  all: 'All folders',
+  order: { label: 'Sort folders', date: 'By date', name: 'By name' },
+  emptyTitle: 'No folders yet',
+  emptyMessage:
+    'Make one for each survey site or experiment plot. Your records stay on this device.',
+  create: 'Create folder',
+  createAction: 'Create',
+  new: 'New folder',
+  name: 'Folder name',
+  namePlaceholder: 'A survey site or a trial',
+  renameTitle: 'Rename folder',
+  deleteAction: 'Delete folder',
+  deleteTitle: 'Delete “%{name}”?',
+  deleteMessage: {
+    zero: 'This folder has 0 records, so nothing else is removed.',
+    one: 'This removes 1 record with its photo, measurements and estimates. It cannot be undone.',
+    other:
+      'This removes %{count} records with their photos, measurements and estimates. It cannot be undone.',
+  },
+  lastRecord: 'Last record',
+  openLastRecord: 'Open the last record',
+  view: { label: 'View', list: 'List', timeline: 'Timeline' },
+  allFields: 'All fields',
+  findField: 'Find a field',
+  compareFields: 'Compare fields',
+  noRecordsTitle: 'No records',
+  noRecordsMessage: 'Photograph the crop. The time and location are added for you.',
+};
