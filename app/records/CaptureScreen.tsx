@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CaptureControls } from '@/components/capture/CaptureControls';
+import { CaptureHeader } from '@/components/capture/CaptureHeader';
+import { LevelOverlay } from '@/components/capture/LevelOverlay';
+import { CameraProblem, Viewfinder } from '@/components/capture/Viewfinder';
+import type { RootScreenProps } from '@/components/navigation/routes';
+import { DarkScreen } from '@/components/ui/DarkScreen';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { spacing } from '@/constants/tokens';
+import { describeError, showErrorToast } from '@/hooks/errorMessages';
+import { useLayout } from '@/hooks/useLayout';
+import { usePhotoCapture } from '@/hooks/usePhotoCapture';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
+import { t } from '@/locales';
+import { startDraft } from '@/services/recordLifecycle';
+import { TimeoutError } from '@/services/scheduling';
+
+type CameraState = { status: 'starting' | 'ready' } | { status: 'failed'; cause: string };
+
+export function CaptureScreen({ navigation, route: { params } }: RootScreenProps<'Capture'>) {
+  const runtime = useRuntime();
+  const { width, height } = useLayout();
+  const isRiceModeOn = useSetting('isRiceModeOn');
+  const updateSettings = useUpdateSettings();
+  const isRetake = 'retakenDraft' in params;
+  const [draft] = useState(() =>
+    isRetake ? params.retakenDraft : startDraft(runtime.clock, params.folderId, params.fieldLabel),
+  );
+  const { cameraRef, ...capture } = usePhotoCapture(draft, (result) => {
+    if (isRetake) navigation.popTo('RecordEdit', result);
+    else navigation.replace('RecordEdit', result);
+  });
+  const [cameraState, setCameraState] = useState<CameraState>({ status: 'starting' });
+  const showsGuide = isRiceModeOn && cameraState.status === 'ready';
+
+  return (
+    <DarkScreen style={width > height && styles.landscape}>
+      <Column fills>
+        {capture.permission === 'denied' ? (
+          <CameraProblem
+            title={t('capture.permissionTitle')}
+            message={t('capture.permissionMessage')}
+            action={{
+              label: t('actions.openSettings'),
+              onPress: () => void runtime.openSystemSettings().catch(showErrorToast),
+            }}
+          />
+        ) : cameraState.status === 'failed' ? (
+          <CameraProblem
+            title={t('capture.unavailableTitle')}
+            message={t('capture.unavailableMessage', { cause: cameraState.cause })}
+            action={{
+              label: t('actions.retry'),
+              onPress: () => setCameraState({ status: 'starting' }),
+            }}
+          />
+        ) : (
+          <Viewfinder>
+            {capture.permission === 'granted' && (
+              <runtime.camera.Preview
+                ref={cameraRef}
+                facing={capture.facing}
+                onReady={() => setCameraState({ status: 'ready' })}
+                onError={(cause) => setCameraState({ status: 'failed', cause })}
+              />
+            )}
+          </Viewfinder>
+        )}
+        {showsGuide && <LevelOverlay gravity={capture.gravity} tiltDeg={capture.tiltDeg} />}
+        <CaptureHeader draft={draft} liveLocation={capture.liveLocation} />
+        <Column gap="sm" style={styles.messages}>
+          {capture.error !== null && (
+            <Notice
+              tone="error"
+              message={
+                capture.error instanceof TimeoutError
+                  ? t('capture.timeout')
+                  : describeError(capture.error)
+              }
+            />
+          )}
+          {showsGuide && (
+            <Tag isLarge tone="overlay" label={t('capture.reminder')} style={styles.reminder} />
+          )}
+        </Column>
+      </Column>
+      <CaptureControls
+        isVertical={width > height}
+        facing={capture.facing}
+        isRiceModeOn={isRiceModeOn}
+        canShoot={cameraState.status === 'ready'}
+        isBusy={capture.isBusy}
+        onShoot={capture.takePhoto}
+        onPick={capture.pickPhoto}
+        onToggleFacing={capture.toggleFacing}
+        onToggleRiceMode={() => updateSettings({ isRiceModeOn: !isRiceModeOn })}
+      />
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flexDirection: 'row' },
+  messages: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.xl },
+  reminder: { alignSelf: 'center' },
+});
