@@ -1,0 +1,127 @@
+import mean from 'lodash/mean';
+import { View } from 'react-native';
+
+import type { PhotoPane } from '@/components/navigation/routes';
+import { Icon } from '@/components/ui/Icon';
+import { Photo } from '@/components/ui/Photo';
+import { Tag } from '@/components/ui/Tag';
+import { Caption } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/tokens';
+import { listValues } from '@/domain/comparison/growthSeries';
+import type { GrowthSeries, Visit } from '@/domain/comparison/types';
+import { joinDetails } from '@/hooks/formatter';
+import { useLayout } from '@/hooks/useLayout';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { t } from '@/locales';
+
+import type { ComparisonModel } from './useComparisonModel';
+
+export function createPhotoPane(
+  { text }: ComparisonModel,
+  series: GrowthSeries,
+  visits: Visit[],
+): PhotoPane {
+  return {
+    title: joinDetails([text.getName(series), series.folderName]),
+    photos: visits.flatMap(({ dayOffset, observations }) =>
+      observations.map(({ recordId, photoPath, value }) => ({
+        recordId,
+        path: photoPath,
+        caption: joinDetails([
+          text.formatDay(dayOffset),
+          value !== null && text.formatReading({ value, isInterpolated: false }, 'value'),
+        ]),
+      })),
+    ),
+  };
+}
+
+interface PhotoCellProps {
+  model: ComparisonModel;
+  series: GrowthSeries;
+  visits: Visit[];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** The first photo of `visits` with its day and that day's mean, or a gap. */
+export function PhotoCell({
+  model: { text },
+  series,
+  visits,
+  isSelected,
+  onPress,
+}: PhotoCellProps) {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
+  const [visit] = visits;
+  const [firstObservation, ...otherObservations] = visits.flatMap(
+    ({ observations }) => observations,
+  );
+  if (!visit || !firstObservation) {
+    return (
+      <View style={[styles.cell, styles.gap]}>
+        <Caption>{t('comparison.noVisit')}</Caption>
+      </View>
+    );
+  }
+
+  const values = listValues(visit.observations);
+  const day = text.formatShortDay(visit.dayOffset);
+  const value = values.length > 0 && text.formatValue(mean(values));
+  const photoCount = t('counts.photos', { count: otherObservations.length + 1 });
+  return (
+    <Touchable
+      aria-label={joinDetails([
+        t('comparison.photoOf', { name: text.getName(series), day }),
+        value,
+        photoCount,
+      ])}
+      aria-selected={isSelected}
+      onPress={onPress}
+    >
+      <Photo path={firstObservation.photoPath} style={styles.cell}>
+        {otherObservations.length > 0 && (
+          <Tag tone="overlay" label={`+${otherObservations.length}`} style={styles.count} />
+        )}
+        <View style={styles.captions}>
+          {isCompact && value && <Tag tone="overlay" label={value} />}
+          <Tag tone="overlay" label={isCompact ? day : joinDetails([day, value])} />
+        </View>
+        {isSelected && (
+          <View style={styles.selection}>
+            <Icon name="check-circle" size={30} color="accent" />
+          </View>
+        )}
+      </Photo>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { width: '100%', aspectRatio: 1 },
+  gap: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.photo,
+    backgroundColor: colors.surfaceMuted,
+  },
+  count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  captions: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    bottom: spacing.xs,
+    alignItems: 'flex-start',
+    gap: 2,
+  },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    padding: spacing.xs,
+    borderRadius: radii.photo,
+    borderWidth: 4,
+    borderColor: colors.accent,
+  },
+}));

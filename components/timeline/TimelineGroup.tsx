@@ -1,0 +1,153 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenRecords } from '@/components/navigation/useOpenRecords';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Photo } from '@/components/ui/Photo';
+import { Column, Row } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Caption, Heading, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/tokens';
+import type { Measurement } from '@/domain/comparison/choices';
+import { listRecordIds } from '@/domain/comparison/growthSeries';
+import { interpolateValue } from '@/domain/comparison/interpolation';
+import type { Visit } from '@/domain/comparison/types';
+import { getMeanDecimals } from '@/domain/numbers';
+import type { FieldSummary } from '@/domain/types';
+import { describeError } from '@/hooks/errorMessages';
+import { appendUnit, formatFieldLabel, joinDetails } from '@/hooks/formatter';
+import { useTimelineSeries } from '@/hooks/useComparison';
+import { useLayout } from '@/hooks/useLayout';
+import { useFormatter } from '@/hooks/useSettings';
+import { t } from '@/locales';
+
+import { Sparkline } from './Sparkline';
+
+const TILE = { width: 126, photoHeight: 94 };
+
+function DayTile({ label, visit, value }: { label: string; visit: Visit; value: string | null }) {
+  const openRecords = useOpenRecords();
+  const { formatShortDate, formatDate } = useFormatter();
+  const recordCount = visit.observations.length;
+  const title = joinDetails([label, formatDate(visit.date)]);
+  return (
+    <Touchable
+      aria-label={joinDetails([title, value, t('counts.records', { count: recordCount })])}
+      onPress={() => openRecords(title, listRecordIds([visit]))}
+      style={styles.tile}
+    >
+      <Photo path={visit.observations[0]?.photoPath ?? ''} style={styles.photo}>
+        {recordCount > 1 && (
+          <Tag
+            tone="overlay"
+            icon="image-multiple-outline"
+            label={String(recordCount)}
+            style={styles.count}
+          />
+        )}
+      </Photo>
+      <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {formatShortDate(visit.date)}
+        {value !== null && <Text variant="label">{`  ${value}`}</Text>}
+      </Caption>
+    </Touchable>
+  );
+}
+
+interface TimelineGroupProps {
+  field: FieldSummary;
+  measurement: Measurement | null;
+  onOpenMenu: () => void;
+}
+
+/** One field's days, oldest first. */
+export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
+  const { isCompact } = useLayout();
+  const { formatDateRange, formatNumber } = useFormatter();
+  const { data: series, error, refetch } = useTimelineSeries(field, measurement);
+  const label = formatFieldLabel(field.label);
+  const points = series?.points ?? [];
+  const latestPoint = points.at(-1);
+  const formatMean = (mean: number) =>
+    formatNumber(mean, getMeanDecimals(mean, measurement?.decimals ?? 0));
+
+  return (
+    <Card gap="sm" style={styles.card}>
+      <Row gap="sm" style={styles.header}>
+        <Column fills>
+          <Heading numberOfLines={2}>{label}</Heading>
+          <Caption>
+            {joinDetails([
+              t('counts.records', { count: field.recordCount }),
+              formatDateRange(field.firstDate, field.lastDate),
+            ])}
+          </Caption>
+        </Column>
+        {latestPoint && (
+          <Column
+            gap={isCompact ? undefined : 'md'}
+            style={isCompact ? styles.trendStacked : styles.trend}
+          >
+            <Text variant="strong">
+              {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
+            </Text>
+            <Sparkline points={points} width={isCompact ? 76 : 120} />
+          </Column>
+        )}
+        <IconButton
+          icon="dots-vertical"
+          variant="plain"
+          label={t('actions.moreFor', { name: label })}
+          onPress={onOpenMenu}
+        />
+      </Row>
+      <View style={styles.strip}>
+        {error ? (
+          <Notice
+            tone="error"
+            message={describeError(error)}
+            action={{ label: t('actions.retry'), onPress: () => void refetch() }}
+          />
+        ) : (
+          <List
+            key={field.id}
+            horizontal
+            data={series?.visits}
+            keyExtractor={({ date }) => date}
+            contentContainerStyle={styles.stripContent}
+            renderItem={({ item: visit }) => {
+              const point = interpolateValue(points, visit.dayOffset)?.point;
+              return (
+                <DayTile
+                  label={label}
+                  visit={visit}
+                  value={point ? formatMean(point.mean) : null}
+                />
+              );
+            }}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: spacing.lg,
+    paddingHorizontal: 0,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  trend: { flexDirection: 'row', alignItems: 'center' },
+  trendStacked: { alignItems: 'flex-end', maxWidth: '40%' },
+  strip: { height: TILE.photoHeight + spacing.xxxl },
+  stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  tile: { width: TILE.width, marginRight: spacing.sm, gap: spacing.xs + 2 },
+  photo: { height: TILE.photoHeight },
+  count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});
