@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { smoothGravity, type GravityVector } from '@/domain/tilt';
+import {
+  rotateGravity,
+  smoothGravity,
+  updateWindowRotation,
+  type GravityVector,
+} from '@/domain/tilt';
 import { watchLocationFixes, type LocationFix } from '@/services/locationFixes';
 
 import { useForeground } from './useForeground';
@@ -46,14 +51,19 @@ export function useLiveLocation(isEnabled: boolean): LiveLocation {
   return { fix, isOverdue };
 }
 
-/** Null on a device without an accelerometer. */
+/** Gravity in the window's axes. Null on a device without an accelerometer. */
 export function useGravity(): GravityVector | null {
   const { motion } = useRuntime();
   const [gravity, setGravity] = useState<GravityVector | null>(null);
 
-  useEffect(
-    () => motion.watchGravity((next) => setGravity((previous) => smoothGravity(previous, next))),
-    [motion],
-  );
+  useEffect(() => {
+    let smoothed: GravityVector | null = null;
+    let rotation = 0;
+    return motion.watchGravity((reading) => {
+      smoothed = smoothGravity(smoothed, reading);
+      rotation = updateWindowRotation(rotation, smoothed);
+      setGravity(rotateGravity(smoothed, rotation));
+    });
+  }, [motion]);
   return gravity;
 }

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import type { ExportOptions } from '@/domain/export/recordColumns';
 import type { Folder } from '@/domain/types';
 import { t } from '@/locales';
 import {
   exportFolder,
   measureFolderPhotos,
-  type ExportOptions,
   type ExportProgress,
 } from '@/services/export/folderExport';
 import type { SharedFile } from '@/services/types';

@@ -51,7 +51,7 @@ export function FolderDetailScreen({ navigation, route }: RootScreenProps<'Folde
 
   return (
     <Screen
-      title={folderQuery.data?.name ?? ' '}
+      title={folderQuery.data?.name}
       subtitle={fields && describeFields(fields)}
       actions={
         <Button

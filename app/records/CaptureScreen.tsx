@@ -69,9 +69,9 @@ export function CaptureScreen({ navigation, route: { params } }: RootScreenProps
                 onError={(cause) => setCameraState({ status: 'failed', cause })}
               />
             )}
+            {showsGuide && <LevelOverlay gravity={capture.gravity} tiltDeg={capture.tiltDeg} />}
           </Viewfinder>
         )}
-        {showsGuide && <LevelOverlay gravity={capture.gravity} tiltDeg={capture.tiltDeg} />}
         <CaptureHeader draft={draft} liveLocation={capture.liveLocation} />
         <Column gap="sm" style={styles.messages}>
           {capture.error !== null && (
@@ -85,7 +85,13 @@ export function CaptureScreen({ navigation, route: { params } }: RootScreenProps
             />
           )}
           {showsGuide && (
-            <Tag isLarge tone="overlay" label={t('capture.reminder')} style={styles.reminder} />
+            <Tag
+              isLarge
+              tone="overlay"
+              lineCount={2}
+              label={t('capture.reminder')}
+              style={styles.reminder}
+            />
           )}
         </Column>
       </Column>

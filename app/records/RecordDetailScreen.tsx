@@ -32,7 +32,7 @@ function LoadedRecordDetail({
   return (
     <Screen
       title={formatFieldLabel(record.fieldLabel)}
-      subtitle={joinDetails([folder?.name, formatDateTime(record.capturedAt)])}
+      subtitle={joinDetails([formatDateTime(record.capturedAt), folder?.name])}
       actions={
         <IconButton
           icon="trash-can-outline"
@@ -80,7 +80,7 @@ export function RecordDetailScreen({ navigation, route }: Props) {
     );
   }
   return (
-    <Screen title=" ">
+    <Screen>
       {recordQuery.data === null && !recordQuery.isFetching ? (
         <DeletedRecordState />
       ) : (

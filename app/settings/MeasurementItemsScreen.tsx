@@ -14,6 +14,7 @@ export function MeasurementItemsScreen({ navigation }: RootScreenProps<'Measurem
 
   return (
     <Screen
+      isNarrow
       title={t('items.title')}
       subtitle={t('items.subtitle')}
       mainActions={

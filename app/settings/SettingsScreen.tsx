@@ -6,7 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { DATE_FORMATS } from '@/domain/settings';
 import { formatDateAs } from '@/hooks/formatter';
@@ -69,6 +70,7 @@ export function SettingsScreen() {
 
   return (
     <Screen
+      isNarrow
       isTab={useRoute().name === 'Settings'}
       title={t('settings.title')}
       subtitle={t('settings.subtitle')}

@@ -101,10 +101,10 @@ const useStyles = createThemedStyles((colors) => {
   return {
     controls: { alignItems: 'center' },
     sidebar: { width: 132 },
-    bottomBar: { paddingVertical: spacing.xl },
+    bottomBar: { paddingHorizontal: spacing.xs, gap: spacing.xs, paddingVertical: spacing.xl },
     horizontal: { flexDirection: 'row' },
-    group: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
-    control: { alignItems: 'center', gap: spacing.xs, width: 66, minHeight: 88 },
+    group: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.xs },
+    control: { alignItems: 'center', gap: spacing.xs, minWidth: 66, flexShrink: 1, minHeight: 88 },
     disc: { ...circle, width: 54, height: 54, backgroundColor: colors.cameraControl },
     activeDisc: { backgroundColor: colors.accent },
     shutter: {

@@ -7,14 +7,11 @@ import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/tokens';
 import type { RecordDraft } from '@/domain/drafts';
 import { isAccuracyPoor } from '@/domain/geography';
-import { truncateMiddle } from '@/domain/text';
 import type { LiveLocation } from '@/hooks/useCaptureSensors';
 import { useFolder } from '@/hooks/useFolders';
 import { useSampleCaption } from '@/hooks/useRecords';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
-
-const MAX_FOLDER_TAG_LENGTH = 30;
 
 function LocationTag({ fix, isOverdue }: LiveLocation) {
   const { formatDistance } = useFormatter();
@@ -61,19 +58,18 @@ export function CaptureHeader({ draft, liveLocation }: CaptureHeaderProps) {
           label={t('capture.close')}
           onPress={() => navigation.goBack()}
         />
-        <Row fills>
-          {folder && (
-            <Tag
-              isLarge
-              tone="overlay"
-              label={truncateMiddle(folder.name, MAX_FOLDER_TAG_LENGTH)}
-            />
-          )}
-        </Row>
+        <Row fills>{folder && <Tag isLarge tone="overlay" label={folder.name} />}</Row>
         {liveLocation && <LocationTag {...liveLocation} />}
       </Row>
       {sampleCaption !== null && (
-        <Tag isLarge tone="accent" icon="tag-outline" label={sampleCaption} style={styles.sample} />
+        <Tag
+          isLarge
+          tone="accent"
+          icon="tag-outline"
+          lineCount={2}
+          label={sampleCaption}
+          style={styles.sample}
+        />
       )}
     </Column>
   );

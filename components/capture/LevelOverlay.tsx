@@ -6,7 +6,6 @@ import { playLightHaptic } from '@/components/ui/haptics';
 import { Column } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { isLevel, type GravityVector } from '@/domain/tilt';
-import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/locales';
 
@@ -24,12 +23,11 @@ interface LevelOverlayProps {
 
 function Level({ gravity, tiltDeg }: { gravity: GravityVector; tiltDeg: number }) {
   const colors = useColors();
-  const { width, height } = useLayout();
   const isWithinLimit = isLevel(tiltDeg);
   const color = isWithinLimit ? colors.accent : colors.onCamera;
   const distance = Math.min(tiltDeg * PIXELS_PER_DEGREE, OUTER_RADIUS - BUBBLE_RADIUS);
-  // A bubble rises, so it moves against gravity. Sensor axes turn with the window.
-  const direction = Math.atan2(gravity.y, -gravity.x) + (width > height ? -Math.PI / 2 : 0);
+  // A bubble rises, so it moves against gravity.
+  const direction = Math.atan2(gravity.y, -gravity.x);
 
   useEffect(() => {
     if (isWithinLimit) playLightHaptic();

@@ -10,12 +10,12 @@ import { useLayout, useMeasuredSize } from '@/hooks/useLayout';
 
 /** Fits a 4:3 or 3:4 frame into the free area, since iOS crops the photo to the preview's shape. */
 export function Viewfinder({ children }: { children: ReactNode }) {
-  const window = useLayout();
+  const layout = useLayout();
   const { size, onLayout } = useMeasuredSize();
-  const aspectRatio = window.width > window.height ? 4 / 3 : 3 / 4;
+  const aspectRatio = layout.width > layout.height ? 4 / 3 : 3 / 4;
   const width = size ? Math.min(size.width, size.height * aspectRatio) : '100%';
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View style={[styles.area, styles.aboveControls]} onLayout={onLayout}>
       <View style={{ width, aspectRatio }}>{children}</View>
     </View>
   );
@@ -47,5 +47,6 @@ export function CameraProblem({ title, message, action }: CameraProblemProps) {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  aboveControls: { justifyContent: 'flex-end' },
   problem: { maxWidth: 440, alignItems: 'center', padding: spacing.xxl },
 });

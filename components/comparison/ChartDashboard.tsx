@@ -3,20 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { spacing } from '@/constants/tokens';
 import type { Measurement } from '@/domain/comparison/choices';
 import { findShownVisit } from '@/domain/comparison/ranking';
 import { useRanking } from '@/hooks/useComparison';
-import { useContentPadding, useMeasuredSize } from '@/hooks/useLayout';
+import { useMeasuredSize } from '@/hooks/useLayout';
 
-import { ChartCard } from './ChartCard';
+import { ChartCard, ChartLegend } from './ChartCard';
 import { CursorControls } from './CursorControls';
+import { HighlightActions } from './HighlightActions';
 import { NearestPhoto } from './NearestPhoto';
 import { RankingRow } from './RankingRow';
 import type { ComparisonModel } from './useComparisonModel';
 
-const PHOTO_STRIP_HEIGHT = 184;
+const PHOTO_STRIP_HEIGHT = 164;
 
 function RankingList({ model }: { model: ComparisonModel }) {
   const { ranking } = useRanking(model.comparison, model.metric, model.referenceKey);
@@ -24,6 +26,7 @@ function RankingList({ model }: { model: ComparisonModel }) {
     <List
       data={ranking}
       ItemSeparatorComponent={Divider}
+      ListFooterComponent={<ChartLegend model={model} />}
       renderItem={({ item, index }) => <RankingRow model={model} entry={item} rank={index + 1} />}
     />
   );
@@ -73,26 +76,31 @@ export function ChartDashboard({
   measurement: Measurement;
 }) {
   return (
-    <Column fills gap="lg" style={useContentPadding()}>
-      <Row fills gap="lg" style={styles.panels}>
-        <Column style={styles.chart}>
-          <ChartCard model={model} measurement={measurement} />
-        </Column>
-        <Card fills gap="sm" style={styles.ranking}>
-          <CursorControls model={model} />
-          <Divider />
-          <RankingList model={model} />
-        </Card>
-      </Row>
+    <ScrollContent>
+      <Column style={styles.panelArea}>
+        <Row gap="lg" style={styles.panels}>
+          <Column style={styles.chart}>
+            <ChartCard model={model} measurement={measurement} />
+          </Column>
+          <Card fills gap="sm" style={styles.ranking}>
+            <CursorControls model={model} />
+            <Divider />
+            <RankingList model={model} />
+            <HighlightActions model={model} />
+          </Card>
+        </Row>
+      </Column>
       <PhotoStrip model={model} />
-    </Column>
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  panels: { alignItems: 'stretch' },
+  // The panels are out of flow, so that a long ranking scrolls by itself and not the page.
+  panelArea: { flexGrow: 1, minHeight: 380 },
+  panels: { position: 'absolute', inset: 0, alignItems: 'stretch' },
   chart: { flex: 1.9 },
-  ranking: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  ranking: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
   strip: { height: PHOTO_STRIP_HEIGHT },
   stripSlot: { paddingRight: spacing.lg },
 });

@@ -11,8 +11,9 @@ import { findShownVisit, type RankingEntry } from '@/domain/comparison/ranking';
 import { useRanking } from '@/hooks/useComparison';
 import { useContentPadding, useLayout } from '@/hooks/useLayout';
 
-import { ChartCard } from './ChartCard';
+import { ChartCard, ChartLegend } from './ChartCard';
 import { CursorControls } from './CursorControls';
+import { HighlightActions } from './HighlightActions';
 import { NearestPhoto } from './NearestPhoto';
 import { RankingRow } from './RankingRow';
 import type { ComparisonModel } from './useComparisonModel';
@@ -26,12 +27,14 @@ interface ChartPageProps {
 const ChartHeader = memo(function ChartHeader({ model, measurement }: ChartPageProps) {
   const { isCompact, height } = useLayout();
   return (
-    <Column gap="md" style={styles.header}>
+    <Column gap="sm" style={styles.header}>
       <ChartCard
         model={model}
         measurement={measurement}
         chartHeight={isCompact ? 230 : Math.max(height * 0.31, 200)}
-      />
+      >
+        <HighlightActions model={model} />
+      </ChartCard>
       <Card style={styles.controls}>
         <CursorControls model={model} />
       </Card>
@@ -51,6 +54,7 @@ export function ChartPage({ model, measurement }: ChartPageProps) {
       data={ranking}
       contentContainerStyle={useContentPadding()}
       ListHeaderComponent={<ChartHeader model={model} measurement={measurement} />}
+      ListFooterComponent={<ChartLegend model={model} />}
       renderItem={({ item: entry, index }) => {
         const visit = findShownVisit(entry.series, cursorDay);
         return (

@@ -10,7 +10,7 @@ import { t } from '@/locales';
 
 import { DataIssueSheet, describeIssue } from './DataIssueSheet';
 
-/** "No sowing date: F1 · No “Plant height” values: 3 fields" */
+/** "No sowing date: F1 · No values: 3 fields" */
 function summarizeIssues(issues: DataIssue[], comparison: Comparison): string {
   const descriptions = issues.map((issue) => describeIssue(issue, comparison));
   return joinDetails(

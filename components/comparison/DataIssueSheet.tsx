@@ -15,15 +15,11 @@ import { useSetOriginDate } from '@/hooks/useComparison';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
 
-import { getMeasurementName, toInlineName } from './comparisonText';
+import { toInlineName } from './comparisonText';
 
 const MAX_PLAIN_ISSUE_COUNT = 6;
 
-export function describeIssue({ kind }: DataIssue, { alignment, measurement }: Comparison): string {
-  if (kind === 'noValues')
-    return t('comparison.notices.noValues', {
-      name: measurement ? getMeasurementName(measurement) : '',
-    });
+export function describeIssue({ kind }: DataIssue, { alignment }: Comparison): string {
   return t(`comparison.notices.${kind}`, {
     name: alignment.kind === 'dateItem' ? toInlineName(alignment.name) : '',
   });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   thumbnail: { minWidth: 60, gap: 2 },
   thumbnailPhoto: { height: 48 },
   card: { gap: spacing.sm, padding: spacing.sm, borderRadius: radii.row },
-  cardPhoto: { height: 128 },
+  cardPhoto: { height: 112 },
   caption: { paddingHorizontal: spacing.xs },
   name: { flex: 1 },
   day: { flexShrink: 0 },

@@ -55,13 +55,14 @@ export function PhotoCell({
 }: PhotoCellProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
+  const cellStyle = { aspectRatio: isCompact ? 1 : 1.3 };
   const [visit] = visits;
   const [firstObservation, ...otherObservations] = visits.flatMap(
     ({ observations }) => observations,
   );
   if (!visit || !firstObservation) {
     return (
-      <View style={[styles.cell, styles.gap]}>
+      <View style={[cellStyle, styles.gap]}>
         <Caption>{t('comparison.noVisit')}</Caption>
       </View>
     );
@@ -81,7 +82,7 @@ export function PhotoCell({
       aria-selected={isSelected}
       onPress={onPress}
     >
-      <Photo path={firstObservation.photoPath} style={styles.cell}>
+      <Photo path={firstObservation.photoPath} style={cellStyle}>
         {otherObservations.length > 0 && (
           <Tag tone="overlay" label={`+${otherObservations.length}`} style={styles.count} />
         )}
@@ -100,7 +101,6 @@ export function PhotoCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { width: '100%', aspectRatio: 1 },
   gap: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Stack';
-import { Caption, Heading, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/tokens';
 import type { Measurement } from '@/domain/comparison/choices';
@@ -20,7 +20,7 @@ import { useRanking } from '@/hooks/useComparison';
 import { useContentPadding, useLayout } from '@/hooks/useLayout';
 import { t } from '@/locales';
 
-import { getMeasurementTitle } from './comparisonText';
+import { MeasurementHeading } from './ChartCard';
 import { CursorControls } from './CursorControls';
 import { getColumnFlex, SeriesTableRow, TABLE_COLUMN_FLEX } from './SeriesTableRow';
 import type { ComparisonModel } from './useComparisonModel';
@@ -112,13 +112,7 @@ export function SeriesTable({
           ListHeaderComponent={
             <Column gap="sm" style={styles.header}>
               <Row wraps>
-                <Column style={styles.title}>
-                  <Heading>{getMeasurementTitle(measurement)}</Heading>
-                  <Caption>{model.text.axisTitle}</Caption>
-                  {measurement.source === 'estimate' && (
-                    <Caption color="warning">{t('estimates.warning')}</Caption>
-                  )}
-                </Column>
+                <MeasurementHeading model={model} measurement={measurement} metric="value" />
                 <Column style={isCompact ? styles.fullWidth : styles.cursor}>
                   <CursorControls model={model} />
                 </Column>
@@ -144,7 +138,6 @@ export function SeriesTable({
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, overflow: 'hidden' },
   header: { paddingTop: spacing.lg },
-  title: { flex: 1 },
   cursor: { width: 320 },
   fullWidth: { width: '100%' },
   chips: { gap: spacing.sm, paddingVertical: 2 },

@@ -4,17 +4,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, ScrollContent, useMainActionStyle } from '@/components/ui/Screen';
+import { Screen, useMainActionStyle } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { ExportOptions } from '@/domain/export/recordColumns';
 import type { Folder } from '@/domain/types';
 import { describeError } from '@/hooks/errorMessages';
 import { useFolderExport } from '@/hooks/useFolderExport';
 import { useFormatter } from '@/hooks/useSettings';
 import { useSharing } from '@/hooks/useSharing';
 import { t } from '@/locales';
-import { InsufficientSpaceError, type ExportOptions } from '@/services/export/folderExport';
+import { InsufficientSpaceError } from '@/services/export/folderExport';
 
+import { ColumnsCard } from './ColumnsCard';
 import { ExportOptionsCard } from './ExportOptionsCard';
 import { ExportedFilesCard, ExportProgressCard } from './ExportStatus';
 
@@ -44,6 +47,7 @@ export function ExportForm({ folder, recordCount }: { folder: Folder; recordCoun
 
   return (
     <Screen
+      isNarrow
       title={t('exporting.title')}
       subtitle={t('exporting.description')}
       mainActions={
@@ -83,6 +87,7 @@ export function ExportForm({ folder, recordCount }: { folder: Folder; recordCoun
             job.clearFiles();
           }}
         />
+        <ColumnsCard options={options} />
       </ScrollContent>
     </Screen>
   );

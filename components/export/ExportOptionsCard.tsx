@@ -4,11 +4,11 @@ import { Card, Divider } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ARCHIVE_LIMITS, planArchiveParts } from '@/domain/export/archiveParts';
+import type { ExportOptions } from '@/domain/export/recordColumns';
 import { describeError } from '@/hooks/errorMessages';
 import { usePhotoInventory } from '@/hooks/useFolderExport';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
-import type { ExportOptions } from '@/services/export/folderExport';
 
 function ArchiveSize({ folderId }: { folderId: string }) {
   const { formatByteCount } = useFormatter();

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormFailure } from '@/components/ui/FormFailure';
-import { Screen, ScrollContent, useMainActionStyle } from '@/components/ui/Screen';
+import { Screen, useMainActionStyle } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { createItemFormValues, parseItemForm, type ItemFormValues } from '@/domain/itemForm';
 import type { MeasurementItem, MeasurementItemDefinition } from '@/domain/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -45,6 +46,7 @@ export function ItemEditor({ itemId, initialItem, otherItems, valueCount }: Item
 
   return (
     <Screen
+      isNarrow
       title={t(itemId ? 'items.editTitle' : 'items.add')}
       subtitle={t('items.title')}
       actions={

@@ -8,12 +8,14 @@ import { FormTextInput } from '@/components/ui/FormTextInput';
 import { spacing } from '@/constants/tokens';
 import { filterLabelSuggestions, rankLabelsByDistance } from '@/domain/fields';
 import { readCoordinates } from '@/domain/recordForm';
-import { createNameKey } from '@/domain/text';
+import { createNameKey, truncateMiddle } from '@/domain/text';
 import { joinDetails } from '@/hooks/formatter';
 import { useFieldSummaries } from '@/hooks/useFolders';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
+
+const MAX_CHIP_LABEL_LENGTH = 24;
 
 export function FieldLabelCard({ form, folderId }: { form: RecordForm; folderId: string }) {
   const { control } = form;
@@ -49,7 +51,10 @@ export function FieldLabelCard({ form, folderId }: { form: RecordForm; folderId:
             <Chip
               key={label}
               icon={index === 0 && distanceM !== null ? 'map-marker-outline' : undefined}
-              label={joinDetails([label, distanceM !== null && formatDistance(distanceM)])}
+              label={joinDetails([
+                truncateMiddle(label, MAX_CHIP_LABEL_LENGTH),
+                distanceM !== null && formatDistance(distanceM),
+              ])}
               isSelected={createNameKey(label) === createNameKey(typedLabel)}
               onPress={() => form.setValue('fieldLabel', label, { shouldValidate: true })}
             />

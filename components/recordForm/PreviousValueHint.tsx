@@ -34,10 +34,13 @@ export function PreviousValueHint({
       ? formatNumber(value, getMeanDecimals(value, item.decimals))
       : formatDate(value);
   const differsFromDefault = showsDefault && copiedValue !== item.defaultValue;
-  const text = t(differsFromDefault ? 'recordForm.defaultDiffers' : 'recordForm.previous', {
-    value: valueText,
-    date: formatShortDate(date),
-  });
+  const text = t(
+    differsFromDefault ? 'recordForm.defaultDiffers' : `recordForm.previous.${item.type}`,
+    {
+      value: valueText,
+      date: formatShortDate(date),
+    },
+  );
 
   return (
     <Touchable

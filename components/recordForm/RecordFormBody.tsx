@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { ScrollContent } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import type { EditableDraft } from '@/domain/drafts';
 import type { RecordFormContext } from '@/domain/recordForm';

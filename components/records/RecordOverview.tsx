@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { EstimatePanel } from '@/components/estimates/EstimatePanel';
 import { Photo } from '@/components/ui/Photo';
-import { ScrollContent } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/tokens';
@@ -14,7 +14,7 @@ import { t } from '@/locales';
 import { LocationCard } from './LocationCard';
 import { ValuesCard } from './ValuesCard';
 
-const MAX_PHOTO_HEIGHT_RATIO = 0.6;
+const MAX_PHOTO_HEIGHT_RATIO = 0.58;
 
 export function RecordOverview({
   record,

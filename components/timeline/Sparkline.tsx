@@ -24,7 +24,7 @@ export function Sparkline({ points, width }: { points: SeriesPoint[]; width: num
 
   const linePath = createLinePath(vertices);
   return (
-    <Svg width={width} height={HEIGHT} aria-hidden>
+    <Svg width={width} height={HEIGHT} style={{ flexShrink: 0 }} aria-hidden>
       <Path d={`${linePath}V${HEIGHT}H${INSET}Z`} fill={colors.tint} />
       <Path
         d={linePath}

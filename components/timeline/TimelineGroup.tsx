@@ -74,28 +74,29 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
   const formatMean = (mean: number) =>
     formatNumber(mean, getMeanDecimals(mean, measurement?.decimals ?? 0));
 
+  const caption = (
+    <Caption>
+      {joinDetails([
+        t('counts.records', { count: field.recordCount }),
+        formatDateRange(field.firstDate, field.lastDate),
+      ])}
+    </Caption>
+  );
+
   return (
     <Card gap="sm" style={styles.card}>
       <Row gap="sm" style={styles.header}>
         <Column fills>
           <Heading numberOfLines={2}>{label}</Heading>
-          <Caption>
-            {joinDetails([
-              t('counts.records', { count: field.recordCount }),
-              formatDateRange(field.firstDate, field.lastDate),
-            ])}
-          </Caption>
+          {!isCompact && caption}
         </Column>
         {latestPoint && (
-          <Column
-            gap={isCompact ? undefined : 'md'}
-            style={isCompact ? styles.trendStacked : styles.trend}
-          >
-            <Text variant="strong">
+          <Row gap="sm" style={styles.trend}>
+            <Text variant="strong" align="right">
               {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
             </Text>
-            <Sparkline points={points} width={isCompact ? 76 : 120} />
-          </Column>
+            <Sparkline points={points} width={isCompact ? 56 : 120} />
+          </Row>
         )}
         <IconButton
           icon="dots-vertical"
@@ -104,6 +105,7 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
           onPress={onOpenMenu}
         />
       </Row>
+      {isCompact && <View style={styles.caption}>{caption}</View>}
       <View style={styles.strip}>
         {error ? (
           <Notice
@@ -143,8 +145,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  trend: { flexDirection: 'row', alignItems: 'center' },
-  trendStacked: { alignItems: 'flex-end', maxWidth: '40%' },
+  trend: { maxWidth: '50%' },
+  caption: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
   strip: { height: TILE.photoHeight + spacing.xxxl },
   stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   tile: { width: TILE.width, marginRight: spacing.sm, gap: spacing.xs + 2 },

@@ -12,7 +12,7 @@ import { Button, IconButton, type ButtonProps } from './Button';
 import { Column, Row } from './Stack';
 import { Caption, Heading } from './Text';
 
-const MAX_WIDTHS = { center: 460, top: 460, sheet: 600 };
+const MAX_WIDTHS = { center: 460, top: 460, sheet: 520 };
 const MAX_LIST_HEIGHT = 760;
 
 interface DialogProps {
@@ -44,7 +44,7 @@ export function Dialog({
   const isBottomSheet = placement === 'sheet' && layout.isCompact;
   const width = isBottomSheet
     ? layout.width
-    : Math.min(MAX_WIDTHS[placement], layout.width - spacing.xxl);
+    : Math.min(MAX_WIDTHS[placement], layout.width - spacing.xxxl);
   const maxHeight = layout.height - insets.top - insets.bottom - 2 * spacing.xxl;
 
   return (

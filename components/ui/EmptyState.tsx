@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { ScrollContent } from './Screen';
+import { ScrollContent } from './ScrollContent';
 import { Column } from './Stack';
 import { Text } from './Text';
 

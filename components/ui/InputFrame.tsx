@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { Column, Row } from './Stack';
+import { RevealContext } from './ScrollContent';
+import { Row } from './Stack';
 import { Caption, Text } from './Text';
+
+/** The time that the keyboard takes to open. */
+const REVEAL_DELAY_MS = 300;
 
 export interface InputDecoration {
   label: string;
@@ -13,15 +18,32 @@ export interface InputDecoration {
   hint?: ReactNode;
 }
 
+interface LabeledControlProps extends Partial<InputDecoration> {
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
 /** The label above a control, and its hint or error below. */
 export function LabeledControl({
   label,
   error,
   hint,
+  isFocused = false,
   children,
-}: Partial<InputDecoration> & { children: ReactNode }) {
+}: LabeledControlProps) {
+  const styles = useStyles();
+  const revealView = use(RevealContext);
+  const viewRef = useRef<View>(null);
+
+  // Focus scrolls the input into view, but not the error under it.
+  useEffect(() => {
+    if (!isFocused || !error) return;
+    const timer = setTimeout(() => viewRef.current && revealView(viewRef.current), REVEAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, error, revealView]);
+
   return (
-    <Column gap="xs">
+    <View ref={viewRef} collapsable={false} style={styles.control}>
       {label !== undefined && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
@@ -33,7 +55,7 @@ export function LabeledControl({
       ) : (
         hint
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -53,6 +75,7 @@ export function InputFrame({ isFocused = false, isInvalid = false, children }: I
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  control: { gap: spacing.xs },
   frame: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg - 2,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/tokens';
-import { IsTabScreenContext, useContentPadding, useLayout } from '@/hooks/useLayout';
+import { IsTabScreenContext, useLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { t } from '@/locales';
 
@@ -12,11 +12,17 @@ import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 
+/** Keeps a line's height while its text is being read. */
+const BLANK_LINE = '\u00A0';
+
 interface ScreenProps {
-  title: string;
+  /** Omit it while it is being read. */
+  title?: string;
   subtitle?: string;
   /** A tab has no back button, and its rail covers the left inset. */
   isTab?: boolean;
+  /** Centers the header over narrow content. */
+  isNarrow?: boolean;
   actions?: ReactNode;
   /** In the header of a tablet; on a phone at the bottom, above the keyboard. */
   mainActions?: ReactNode;
@@ -27,6 +33,7 @@ export function Screen({
   title,
   subtitle,
   isTab = false,
+  isNarrow = false,
   actions,
   mainActions,
   children,
@@ -51,6 +58,7 @@ export function Screen({
         gap={isCompact ? 'sm' : 'md'}
         style={[
           styles.header,
+          isNarrow && [styles.narrowHeader, { maxWidth: sizes.formMaxWidth + 2 * pagePadding }],
           {
             paddingHorizontal: pagePadding,
             paddingTop: insets.top + (isCompact ? spacing.md : spacing.xl),
@@ -70,9 +78,9 @@ export function Screen({
             role="heading"
             numberOfLines={isCompact ? 2 : 1}
           >
-            {title}
+            {title ?? BLANK_LINE}
           </Text>
-          <Caption numberOfLines={isCompact ? 2 : 1}>{subtitle ?? ' '}</Caption>
+          <Caption numberOfLines={isCompact ? 2 : 1}>{subtitle ?? BLANK_LINE}</Caption>
         </Column>
         {actions}
         {!isCompact && mainActions}
@@ -95,24 +103,6 @@ export function useMainActionStyle() {
   return useLayout().isCompact ? styles.footerAction : styles.headerAction;
 }
 
-interface ScrollContentProps {
-  /** Limits the width, so that a form is not stretched over a tablet. */
-  isNarrow?: boolean;
-  children: ReactNode;
-}
-
-export function ScrollContent({ isNarrow = false, children }: ScrollContentProps) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContainer, useContentPadding()]}
-    >
-      <View style={[styles.scrollContent, isNarrow && styles.narrow]}>{children}</View>
-    </ScrollView>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingBottom: spacing.md },
@@ -126,7 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   footerAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   headerAction: { minWidth: 130 },
-  scrollContainer: { flexGrow: 1, paddingTop: spacing.xs },
-  scrollContent: { flexGrow: 1, gap: spacing.lg },
-  narrow: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+  narrowHeader: { width: '100%', alignSelf: 'center' },
 }));

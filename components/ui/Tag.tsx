@@ -23,16 +23,24 @@ interface TagProps {
   icon?: IconName;
   /** The size that is legible at arm's length over the camera preview. */
   isLarge?: boolean;
+  lineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ label, tone = 'success', icon, isLarge = false, style }: TagProps) {
+export function Tag({
+  label,
+  tone = 'success',
+  icon,
+  isLarge = false,
+  lineCount = 1,
+  style,
+}: TagProps) {
   const { color, background } = TONES[tone];
   const backgroundColor = useColors()[background];
   return (
     <Row gap="xs" style={[styles.tag, isLarge && styles.large, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={isLarge ? 20 : 15} color={color} />}
-      <Text variant={isLarge ? 'strong' : 'small'} color={color} numberOfLines={isLarge ? 2 : 1}>
+      <Text variant={isLarge ? 'strong' : 'small'} color={color} numberOfLines={lineCount}>
         {label}
       </Text>
     </Row>

@@ -27,7 +27,12 @@ export function TextInput({ label, error, hint, unit, icon, onBlur, ...props }: 
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <LabeledControl label={icon ? undefined : label} error={error} hint={hint}>
+    <LabeledControl
+      label={icon ? undefined : label}
+      error={error}
+      hint={hint}
+      isFocused={isFocused}
+    >
       <InputFrame isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <NativeTextInput

@@ -9,7 +9,7 @@ import type { GrowthSeries } from './types';
 export type Scale = ScaleLinear<number, number>;
 export type PixelRange = [number, number];
 
-const VALUE_TICK_SPACING_PX = 56;
+const VALUE_TICK_SPACING_PX = 40;
 const DAY_TICK_SPACING_PX = 72;
 const SINGLE_DAY_MARGIN = 3;
 /** An axis starts at 0 when its data starts within this fraction of its maximum. */

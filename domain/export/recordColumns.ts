@@ -35,6 +35,20 @@ export interface RecordColumns {
   includesPhotoFile: boolean;
 }
 
+export interface ExportOptions {
+  includesInactiveItems: boolean;
+  includesPhotoFileColumn: boolean;
+  includesPhotos: boolean;
+}
+
+/** An archive always has the photo column, which links its rows to its files. */
+export function selectColumns(items: MeasurementItem[], options: ExportOptions): RecordColumns {
+  return {
+    items: items.filter(({ isActive }) => isActive || options.includesInactiveItems),
+    includesPhotoFile: options.includesPhotoFileColumn || options.includesPhotos,
+  };
+}
+
 type ItemColumn = Pick<MeasurementItem, 'name' | 'unit'>;
 
 function getItemColumnName({ name, unit }: ItemColumn): string {

@@ -63,8 +63,8 @@ export const comparison = {
     latest: 'Latest',
     cursor: 'At cursor',
     difference: 'Difference',
-    averageRate: 'Average per day',
-    peakRate: 'Peak per day',
+    averageRate: 'Average/day',
+    peakRate: 'Peak/day',
     visitCount: 'Visits',
     sortBy: 'Sort by %{column}',
     ascending: 'ascending',
@@ -100,7 +100,7 @@ export const comparison = {
     severalOrigins: 'More than one %{name}',
     severalOriginsHint:
       'Two dates are fine for two seasons. For a typing error, set the right one.',
-    noValues: 'No “%{name}” values',
+    noValues: 'No values',
     setDate: 'Set date',
     fixTitle: 'Set the %{name}',
     fixMessage: {

@@ -69,7 +69,7 @@ export const recordForm = {
   noItems: 'Add what you measure, like plant height or sowing date. This entry is kept meanwhile.',
   addItems: 'Add measurement items',
   default: 'Default',
-  previous: 'Last: %{value} on %{date}',
+  previous: { number: 'Last: %{value} on %{date}', date: 'Last: %{value} (entered %{date})' },
   defaultDiffers: 'The default differs from this field’s last value. Use %{value} (%{date})',
   usePrevious: 'Use the last %{name}: %{value}',
   retakeAnyway: 'Replace photo',

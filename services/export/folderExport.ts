@@ -5,7 +5,12 @@ import { countRecords, readExportBatches } from '@/db/recordListQueries';
 import { updateSettings } from '@/db/settingsRepository';
 import { ARCHIVE_LIMITS, planArchiveParts, type ArchivePhoto } from '@/domain/export/archiveParts';
 import { serializeCsvHeader, serializeCsvRows } from '@/domain/export/csv';
-import { createRecordRow, listColumnNames } from '@/domain/export/recordColumns';
+import {
+  createRecordRow,
+  listColumnNames,
+  selectColumns,
+  type ExportOptions,
+} from '@/domain/export/recordColumns';
 import type { Folder } from '@/domain/types';
 
 import { getCurrentTimestamp } from '../clock';
@@ -13,12 +18,6 @@ import { yieldToEventLoop } from '../scheduling';
 import type { FileWriter, SharedFile } from '../types';
 import { writeExport, type ExportOutput, type ExportRuntime } from './exportFiles';
 import { writePhotoArchive } from './photoArchive';
-
-export interface ExportOptions {
-  includesInactiveItems: boolean;
-  includesPhotoFileColumn: boolean;
-  includesPhotos: boolean;
-}
 
 export interface ExportProgress {
   stage: 'records' | 'photos';
@@ -76,11 +75,7 @@ async function writeCsv(
   { folder, options, signal, onProgress }: ExportJob,
   writer: FileWriter,
 ): Promise<void> {
-  const items = await listItems(database);
-  const columns = {
-    items: items.filter(({ isActive }) => isActive || options.includesInactiveItems),
-    includesPhotoFile: options.includesPhotoFileColumn || options.includesPhotos,
-  };
+  const columns = selectColumns(await listItems(database), options);
   const totalCount = await countRecords(database, folder.id);
   const encoder = new TextEncoder();
   let completedCount = 0;
