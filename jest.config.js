@@ -1,5 +1,8 @@
 const preset = require('jest-expo/jest-preset');
 
+// A zone west of UTC whose clocks have skipped midnight exposes any use of the device's zone.
+process.env.TZ = 'America/Sao_Paulo';
+
 /** Packages that ship untranspiled or as ES modules. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -28,6 +31,7 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // Metro also uses this source. The package's CommonJS build crashes Reanimated 4.
-    '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    '^react-native-draggable-flatlist$':
+      '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
   },
 };

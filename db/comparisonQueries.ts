@@ -10,7 +10,10 @@ import { FLOAT_TOLERANCE } from '@/domain/numbers';
 import type { Database } from './database';
 import { JSON_LIST, LOCAL_DATE, selectEstimateValue } from './sqlFragments';
 
-/** The records of `fieldIds`, each field's oldest first, with one measurement and one date item. */
+/**
+ * The records of `fieldIds`, each field's oldest first, with one measurement and one date item.
+ * Within one instant the date decides, so the order of entry cannot change an inherited origin date.
+ */
 export function listObservations(
   database: Database,
   fieldIds: number[],
@@ -27,7 +30,8 @@ export function listObservations(
      FROM records
      LEFT JOIN measurement_values AS measured ON measured.record_row_id = row_id AND measured.item_id = ?
      LEFT JOIN measurement_values AS origin ON origin.record_row_id = row_id AND origin.item_id = ?
-     WHERE field_id IN ${JSON_LIST} ORDER BY field_id, captured_at_ms, row_id`,
+     WHERE field_id IN ${JSON_LIST}
+     ORDER BY field_id, captured_at_ms, originDate NULLS LAST, row_id`,
     [
       measurement?.source === 'item' ? measurement.id : null,
       alignment.kind === 'dateItem' ? alignment.id : null,

@@ -3,8 +3,8 @@ import initSqlJs from 'sql.js';
 const sqlJsPromise = initSqlJs();
 
 /** An in-memory SQLite database behind the interface of expo-sqlite. */
-export async function createSqlJsConnection() {
-  const sqlite = new (await sqlJsPromise).Database();
+export async function createSqlJsConnection(fileBytes = undefined) {
+  const sqlite = new (await sqlJsPromise).Database(fileBytes);
   return {
     sqlite,
     execAsync: async (sql) => void sqlite.exec(sql),
