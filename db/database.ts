@@ -2,6 +2,13 @@ import { Mutex } from 'async-mutex';
 
 import { migrateDatabase } from './migrations';
 
+/** The 16 MB cache holds the indexes of 50,000 records, which a folder deletion visits at random. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -16000;`;
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
@@ -55,9 +62,7 @@ async function runInTransaction<Result>(
  */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection, (task) => runInTransaction(connection, task));
-  await connection.execAsync(
-    'PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;',
-  );
+  await connection.execAsync(CONNECTION_PRAGMAS);
 
   const mutex = new Mutex();
   const unlocked = createUnlockedHandle(connection);

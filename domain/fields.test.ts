@@ -1,7 +1,10 @@
 import { filterLabelSuggestions, rankLabelsByDistance } from './fields';
 
 describe('label suggestions', () => {
-  const suggestions = ['F1', 'F10', 'North'].map((label) => ({ label, distanceM: null }));
+  const suggestions = rankLabelsByDistance(
+    ['F1', 'F10', 'North'].map((label) => ({ label })),
+    null,
+  );
   const listLabels = (entries) => entries.map(({ label }) => label);
 
   it('puts fields without a position after those with one, and omits the unlabeled field', () => {

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { calculateDistanceM } from './geography';
-import { compareNames, createNameKey, matchesSearch } from './text';
+import { compareNames, createNameKey } from './text';
 import type { Coordinates, Field, FieldSummary, FolderSummary } from './types';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -20,6 +20,7 @@ export function findFieldByLabel<Candidate extends Field>(
 
 export interface LabelSuggestion {
   label: string;
+  labelKey: string;
   distanceM: number | null;
 }
 
@@ -31,7 +32,7 @@ export function rankLabelsByDistance(
   const suggestions = fields.flatMap(({ label, coordinates }) => {
     if (label === null) return [];
     const distanceM = position && coordinates ? calculateDistanceM(position, coordinates) : null;
-    return [{ label, distanceM }];
+    return [{ label, labelKey: createNameKey(label), distanceM }];
   });
   return sortBy(suggestions, ({ distanceM }) => distanceM ?? Infinity);
 }
@@ -42,8 +43,8 @@ export function filterLabelSuggestions(
   typedText: string,
 ): LabelSuggestion[] {
   const typedKey = createNameKey(typedText);
-  const matches = suggestions.filter(({ label }) => matchesSearch(label, typedText));
-  const isWholeLabel = matches.some(({ label }) => createNameKey(label) === typedKey);
+  const matches = suggestions.filter(({ labelKey }) => labelKey.includes(typedKey));
+  const isWholeLabel = matches.some(({ labelKey }) => labelKey === typedKey);
   return (isWholeLabel ? suggestions : matches).slice(0, MAX_SUGGESTION_COUNT);
 }
 

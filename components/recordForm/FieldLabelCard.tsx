@@ -47,7 +47,7 @@ export function FieldLabelCard({ form, folderId }: { form: RecordForm; folderId:
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.suggestions}
         >
-          {suggestions.map(({ label, distanceM }, index) => (
+          {suggestions.map(({ label, labelKey, distanceM }, index) => (
             <Chip
               key={label}
               icon={index === 0 && distanceM !== null ? 'map-marker-outline' : undefined}
@@ -55,7 +55,7 @@ export function FieldLabelCard({ form, folderId }: { form: RecordForm; folderId:
                 truncateMiddle(label, MAX_CHIP_LABEL_LENGTH),
                 distanceM !== null && formatDistance(distanceM),
               ])}
-              isSelected={createNameKey(label) === createNameKey(typedLabel)}
+              isSelected={labelKey === createNameKey(typedLabel)}
               onPress={() => form.setValue('fieldLabel', label, { shouldValidate: true })}
             />
           ))}
