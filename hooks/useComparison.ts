@@ -1,9 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { setDateValueOnRecords } from '@/db/recordRepository';
 import type { Measurement } from '@/domain/comparison/choices';
 import { resolveCursorDay, type Comparison } from '@/domain/comparison/comparison';
-import { rankSeries, type Metric } from '@/domain/comparison/ranking';
 import { assignSeriesStyles, type SeriesStyleIndexes } from '@/domain/comparison/seriesStyles';
 import type { GrowthSeries } from '@/domain/comparison/types';
 import type { ComparisonOptions } from '@/domain/settings';
@@ -62,15 +61,6 @@ export function useCursorDay(comparison: Comparison): number | null {
   return useCursorStore(({ requestedDay }) => resolveCursorDay(comparison, requestedDay));
 }
 
-export function useRanking(comparison: Comparison, metric: Metric, referenceKey: string | null) {
-  const cursorDay = useCursorDay(comparison);
-  const ranking = useMemo(
-    () => rankSeries(comparison.series, { cursorDay, metric, referenceKey }),
-    [comparison.series, cursorDay, metric, referenceKey],
-  );
-  return { cursorDay, ranking };
-}
-
 export function useSetOriginDate() {
   return useWrite(
     ({ database }, input: { recordIds: string[]; itemId: string; date: CalendarDate }) =>
@@ -87,7 +77,9 @@ export function useTimelineMeasurement(folderId: string, measurementId: string |
 }
 
 export function useTimelineSeries(field: Field, measurement: Measurement | null) {
-  return useRead(['timelineSeries', field.id, measurement?.id], (database) =>
-    loadTimelineSeries(database, field, measurement),
+  return useRead(
+    ['timelineSeries', field.id, measurement?.id],
+    (database) => loadTimelineSeries(database, field, measurement),
+    { keepsPreviousData: true },
   );
 }

@@ -8,20 +8,20 @@ import { Column, Row } from '@/components/ui/Stack';
 import { spacing } from '@/constants/tokens';
 import type { Measurement } from '@/domain/comparison/choices';
 import { findShownVisit } from '@/domain/comparison/ranking';
-import { useRanking } from '@/hooks/useComparison';
 import { useMeasuredSize } from '@/hooks/useLayout';
 
 import { ChartCard, ChartLegend } from './ChartCard';
 import { CursorControls } from './CursorControls';
 import { HighlightActions } from './HighlightActions';
 import { NearestPhoto } from './NearestPhoto';
+import { useRanking } from './RankedDay';
 import { RankingRow } from './RankingRow';
 import type { ComparisonModel } from './useComparisonModel';
 
 const PHOTO_STRIP_HEIGHT = 164;
 
 function RankingList({ model }: { model: ComparisonModel }) {
-  const { ranking } = useRanking(model.comparison, model.metric, model.referenceKey);
+  const { ranking } = useRanking(model, model.metric);
   return (
     <List
       data={ranking}
@@ -34,7 +34,7 @@ function RankingList({ model }: { model: ComparisonModel }) {
 
 function PhotoStrip({ model }: { model: ComparisonModel }) {
   const { size, onLayout } = useMeasuredSize();
-  const { ranking, cursorDay } = useRanking(model.comparison, model.metric, model.referenceKey);
+  const { ranking, cursorDay } = useRanking(model, model.metric);
   // Half a card at the edge shows that the strip scrolls.
   const visibleCount = clamp(ranking.length, 4, 4.5);
   const slotWidth = ((size?.width ?? 0) + spacing.lg) / visibleCount;

@@ -8,13 +8,13 @@ import { Column, Row } from '@/components/ui/Stack';
 import { radii, spacing } from '@/constants/tokens';
 import type { Measurement } from '@/domain/comparison/choices';
 import { findShownVisit, type RankingEntry } from '@/domain/comparison/ranking';
-import { useRanking } from '@/hooks/useComparison';
 import { useContentPadding, useLayout } from '@/hooks/useLayout';
 
 import { ChartCard, ChartLegend } from './ChartCard';
 import { CursorControls } from './CursorControls';
 import { HighlightActions } from './HighlightActions';
 import { NearestPhoto } from './NearestPhoto';
+import { useRanking } from './RankedDay';
 import { RankingRow } from './RankingRow';
 import type { ComparisonModel } from './useComparisonModel';
 
@@ -46,7 +46,7 @@ const ChartHeader = memo(function ChartHeader({ model, measurement }: ChartPageP
 export function ChartPage({ model, measurement }: ChartPageProps) {
   const cardSurface = useCardSurface();
   const listRef = useRef<FlashListRef<RankingEntry>>(null);
-  const { ranking, cursorDay } = useRanking(model.comparison, model.metric, model.referenceKey);
+  const { ranking, cursorDay } = useRanking(model, model.metric);
 
   return (
     <List

@@ -11,6 +11,7 @@ import { ChartDashboard } from './ChartDashboard';
 import { ChartPage } from './ChartPage';
 import { getMeasurementName, toInlineName } from './comparisonText';
 import { PhotoGrid } from './PhotoGrid';
+import { RankedDayProvider } from './RankedDay';
 import { SeriesTable } from './SeriesTable';
 import type { ComparisonModel } from './useComparisonModel';
 
@@ -85,5 +86,9 @@ export function ComparisonContent({ model, onChooseMeasurement }: ComparisonCont
 
   const ChartView = isWide && height >= MIN_DASHBOARD_HEIGHT ? ChartDashboard : ChartPage;
   const View = options.view === 'table' ? SeriesTable : ChartView;
-  return <View model={model} measurement={measurement} />;
+  return (
+    <RankedDayProvider model={model}>
+      <View model={model} measurement={measurement} />
+    </RankedDayProvider>
+  );
 }

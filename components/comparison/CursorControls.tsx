@@ -9,10 +9,11 @@ import { Heading, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/tokens';
 import { findAdjacentDays } from '@/domain/comparison/cursor';
-import { useComparisonOptions, useCursorDay } from '@/hooks/useComparison';
+import { useComparisonOptions } from '@/hooks/useComparison';
 import { t } from '@/locales';
 import { moveCursor } from '@/store/cursorStore';
 
+import { useRankedDay } from './RankedDay';
 import type { ComparisonModel } from './useComparisonModel';
 
 function ReferencePicker({
@@ -74,7 +75,7 @@ function StepButton({ direction, day }: { direction: 'previous' | 'next'; day: n
 
 /** The cursor's day, the buttons that step it, and the choice of the reference series. */
 export function CursorControls({ model }: { model: ComparisonModel }) {
-  const day = useCursorDay(model.comparison);
+  const day = useRankedDay();
   const adjacentDays = day === null ? null : findAdjacentDays(model.comparison.pointDays, day);
   return (
     <Row gap="sm">

@@ -5,10 +5,11 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { findShownVisit } from '@/domain/comparison/ranking';
-import { useComparisonOptions, useCursorDay } from '@/hooks/useComparison';
+import { useComparisonOptions } from '@/hooks/useComparison';
 import { t } from '@/locales';
 import { highlightSeries, useCursorStore } from '@/store/cursorStore';
 
+import { useRankedDay } from './RankedDay';
 import { SeriesMarker } from './SeriesMarker';
 import { useOpenSeriesRecords, type ComparisonModel } from './useComparisonModel';
 
@@ -16,7 +17,7 @@ import { useOpenSeriesRecords, type ComparisonModel } from './useComparisonModel
 export function HighlightActions({ model }: { model: ComparisonModel }) {
   const { updateOptions } = useComparisonOptions();
   const openSeriesRecords = useOpenSeriesRecords(model);
-  const cursorDay = useCursorDay(model.comparison);
+  const cursorDay = useRankedDay();
   const highlightedKey = useCursorStore((state) => state.highlightedKey);
   const series = model.comparison.series.find(({ key }) => key === highlightedKey);
   if (!series) return null;

@@ -16,12 +16,12 @@ import {
   type TableOrder,
   type TableValueColumn,
 } from '@/domain/comparison/seriesTable';
-import { useRanking } from '@/hooks/useComparison';
 import { useContentPadding, useLayout } from '@/hooks/useLayout';
 import { t } from '@/locales';
 
 import { MeasurementHeading } from './ChartCard';
 import { CursorControls } from './CursorControls';
+import { useRanking } from './RankedDay';
 import { getColumnFlex, SeriesTableRow, TABLE_COLUMN_FLEX } from './SeriesTableRow';
 import type { ComparisonModel } from './useComparisonModel';
 
@@ -99,7 +99,7 @@ export function SeriesTable({
   const isStacked = width < MIN_WIDTH_FOR_COLUMNS;
   const columns = model.comparison.isOneTime ? ONE_TIME_COLUMNS : [...TABLE_VALUE_COLUMNS];
   const [order, setOrder] = useState<TableOrder>({ column: 'latest', isDescending: true });
-  const { ranking } = useRanking(model.comparison, 'value', model.referenceKey);
+  const { ranking } = useRanking(model, 'value');
   const rows = useMemo(() => buildTableRows(ranking, order), [ranking, order]);
 
   return (

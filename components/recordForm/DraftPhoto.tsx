@@ -47,9 +47,12 @@ export function DraftPhoto({ form, draft, location }: DraftPhotoProps) {
         source="full"
         style={[styles.photo, isWide ? styles.wholePhoto : { height: isCompact ? 150 : 280 }]}
       >
-        <Row style={styles.status}>
-          <LocationStatusTag form={form} location={location} />
-        </Row>
+        {/* On a phone the location card is far below. */}
+        {isCompact && (
+          <Row style={styles.status}>
+            <LocationStatusTag form={form} location={location} />
+          </Row>
+        )}
         <Button
           variant="overlay"
           icon="camera-retake-outline"

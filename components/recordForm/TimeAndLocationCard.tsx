@@ -106,16 +106,21 @@ export function TimeAndLocationCard({ form, location }: LocationProps) {
         ))}
       </Row>
       <LocationProblem status={location.status} />
-      <Button
-        icon="refresh"
-        label={t('recordForm.refreshLocation')}
-        isBusy={location.status === 'locating'}
-        onPress={location.refreshLocation}
-      />
+      <Row wraps>
+        <LocationStatusTag form={form} location={location} />
+        <Button
+          icon="refresh"
+          label={t('recordForm.refreshLocation')}
+          isBusy={location.status === 'locating'}
+          onPress={location.refreshLocation}
+          style={styles.refresh}
+        />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   date: { flex: 1.5 },
+  refresh: { marginLeft: 'auto' },
 });

@@ -14,7 +14,7 @@ import { t } from '@/locales';
 import { LocationCard } from './LocationCard';
 import { ValuesCard } from './ValuesCard';
 
-const MAX_PHOTO_HEIGHT_RATIO = 0.58;
+const MAX_PHOTO_HEIGHT_RATIO = 0.6;
 
 export function RecordOverview({
   record,
@@ -30,14 +30,10 @@ export function RecordOverview({
   const photo = (
     <Touchable
       aria-label={t('records.openPhoto')}
+      style={[styles.photoFrame, { maxWidth: height * MAX_PHOTO_HEIGHT_RATIO * aspectRatio }]}
       onPress={() => navigation.navigate('PhotoViewer', { photoPath: record.photo.path })}
     >
-      <Photo
-        path={record.photo.path}
-        source="full"
-        fit={aspectRatio < 1 ? 'contain' : 'cover'}
-        style={[styles.photo, { aspectRatio, maxHeight: height * MAX_PHOTO_HEIGHT_RATIO }]}
-      />
+      <Photo path={record.photo.path} source="full" style={[styles.photo, { aspectRatio }]} />
     </Touchable>
   );
   const location = <LocationCard record={record} />;
@@ -71,6 +67,7 @@ export function RecordOverview({
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', borderRadius: radii.card },
+  photoFrame: { width: '100%', alignSelf: 'center' },
+  photo: { borderRadius: radii.card },
   photoColumn: { flex: 1.42 },
 });

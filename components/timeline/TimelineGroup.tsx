@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenRecords } from '@/components/navigation/useOpenRecords';
@@ -67,12 +69,16 @@ interface TimelineGroupProps {
 export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
   const { isCompact } = useLayout();
   const { formatDateRange, formatNumber } = useFormatter();
-  const { data: series, error, refetch } = useTimelineSeries(field, measurement);
+  const { data: series, error, refetch, isPlaceholderData } = useTimelineSeries(field, measurement);
   const label = formatFieldLabel(field.label);
-  const points = series?.points ?? [];
+  const points = isPlaceholderData ? [] : (series?.points ?? []);
   const latestPoint = points.at(-1);
   const formatMean = (mean: number) =>
     formatNumber(mean, getMeanDecimals(mean, measurement?.decimals ?? 0));
+
+  // A recycled group keeps its tiles mounted, hidden until its own field has been read.
+  const stripRef = useRef<FlashListRef<Visit>>(null);
+  useEffect(() => stripRef.current?.scrollToOffset({ offset: 0, animated: false }), [field.id]);
 
   const caption = (
     <Caption>
@@ -106,7 +112,10 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
         />
       </Row>
       {isCompact && <View style={styles.caption}>{caption}</View>}
-      <View style={styles.strip}>
+      <View
+        aria-hidden={isPlaceholderData}
+        style={[styles.strip, isPlaceholderData && styles.hidden]}
+      >
         {error ? (
           <Notice
             tone="error"
@@ -115,10 +124,10 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
           />
         ) : (
           <List
-            key={field.id}
+            ref={stripRef}
+            drawDistance={TILE.width}
             horizontal
             data={series?.visits}
-            keyExtractor={({ date }) => date}
             contentContainerStyle={styles.stripContent}
             renderItem={({ item: visit }) => {
               const point = interpolateValue(points, visit.dayOffset)?.point;
@@ -148,6 +157,7 @@ const styles = StyleSheet.create({
   trend: { maxWidth: '50%' },
   caption: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
   strip: { height: TILE.photoHeight + spacing.xxxl },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   tile: { width: TILE.width, marginRight: spacing.sm, gap: spacing.xs + 2 },
   photo: { height: TILE.photoHeight },

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,6 +41,10 @@ export function Dialog({
   const styles = useStyles();
   const layout = useLayout();
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (placement !== 'top') Keyboard.dismiss();
+  }, [placement]);
+
   const isBottomSheet = placement === 'sheet' && layout.isCompact;
   const width = isBottomSheet
     ? layout.width

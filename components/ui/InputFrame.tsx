@@ -35,9 +35,9 @@ export function LabeledControl({
   const revealView = use(RevealContext);
   const viewRef = useRef<View>(null);
 
-  // Focus scrolls the input into view, but not the error under it.
+  // The platform scrolls to a focused input, but not to its hint or error, nor after a resize.
   useEffect(() => {
-    if (!isFocused || !error) return;
+    if (!isFocused) return;
     const timer = setTimeout(() => viewRef.current && revealView(viewRef.current), REVEAL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isFocused, error, revealView]);

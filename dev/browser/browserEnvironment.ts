@@ -19,6 +19,7 @@ import { createInMemoryFileStorage } from '../inMemoryFileStorage';
 import { importTrial, parseScenario, seedScenario } from '../sampleData/scenarios';
 import { getSampleImageAssets } from '../sampleImages/assets';
 import { chooseFile, createDownloadSharing, fileInputGallery } from './browserFiles';
+import { keepLayoutOfCoveredScreens } from './coveredScreens';
 import { injectFault } from './faults';
 import { createIndexedDbFileStorage } from './indexedDbFileStorage';
 
@@ -73,6 +74,7 @@ async function createBrowserServices(storeName: string, controls: ControlStore):
 /** The query parameters are described in docs/development.md. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   await acquireTabLock();
+  keepLayoutOfCoveredScreens();
   const parameters = new URLSearchParams(location.search);
   const scenario = parseScenario(parameters.get('scenario') ?? 'sample');
   const controls = createControlStore((name) => parameters.get(name));
