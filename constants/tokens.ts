@@ -87,8 +87,14 @@ export const sizes = {
   formMaxWidth: 720,
 } as const;
 
-/** Window widths from which grids have two columns, and from which the tab bar is a rail. */
-export const breakpoints = { medium: 600, wide: 900 } as const;
+export const breakpoints = {
+  /** Below this width, divided by the font scale, controls that share a row are stacked. */
+  narrow: 380,
+  /** From this width, grids have two columns. */
+  medium: 600,
+  /** From this width, the tab bar is a rail. */
+  wide: 900,
+} as const;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -9,12 +9,13 @@ const TABLET_PAGE_PADDING = 28;
 export const IsTabScreenContext = createContext(false);
 
 export function useLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width < breakpoints.medium;
   return {
     width,
     height,
     isCompact,
+    isNarrow: width / fontScale < breakpoints.narrow,
     isWide: width >= breakpoints.wide,
     pagePadding: isCompact ? spacing.xl : TABLET_PAGE_PADDING,
   };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CaptureControls } from '@/components/capture/CaptureControls';
 import { CaptureHeader } from '@/components/capture/CaptureHeader';
-import { LevelOverlay } from '@/components/capture/LevelOverlay';
+import { LevelBubble, LevelTag } from '@/components/capture/Level';
 import { CameraProblem, Viewfinder } from '@/components/capture/Viewfinder';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { DarkScreen } from '@/components/ui/DarkScreen';
@@ -38,9 +38,33 @@ export function CaptureScreen({ navigation, route: { params } }: RootScreenProps
   const [cameraState, setCameraState] = useState<CameraState>({ status: 'starting' });
   const showsGuide = isRiceModeOn && cameraState.status === 'ready';
 
+  const overlay = (
+    <>
+      <CaptureHeader draft={draft} liveLocation={capture.liveLocation} />
+      <Column gap="sm" style={styles.messages}>
+        {capture.error !== null && (
+          <Notice
+            tone="error"
+            message={
+              capture.error instanceof TimeoutError
+                ? t('capture.timeout')
+                : describeError(capture.error)
+            }
+          />
+        )}
+        {showsGuide && (
+          <Column gap="sm" style={styles.guide}>
+            <LevelTag tiltDeg={capture.tiltDeg} />
+            <Tag isLarge tone="overlay" lineCount={2} label={t('capture.reminder')} />
+          </Column>
+        )}
+      </Column>
+    </>
+  );
+
   return (
     <DarkScreen style={width > height && styles.landscape}>
-      <Column fills>
+      <Viewfinder overlay={overlay}>
         {capture.permission === 'denied' ? (
           <CameraProblem
             title={t('capture.permissionTitle')}
@@ -60,41 +84,17 @@ export function CaptureScreen({ navigation, route: { params } }: RootScreenProps
             }}
           />
         ) : (
-          <Viewfinder>
-            {capture.permission === 'granted' && (
-              <runtime.camera.Preview
-                ref={cameraRef}
-                facing={capture.facing}
-                onReady={() => setCameraState({ status: 'ready' })}
-                onError={(cause) => setCameraState({ status: 'failed', cause })}
-              />
-            )}
-            {showsGuide && <LevelOverlay gravity={capture.gravity} tiltDeg={capture.tiltDeg} />}
-          </Viewfinder>
+          capture.permission === 'granted' && (
+            <runtime.camera.Preview
+              ref={cameraRef}
+              facing={capture.facing}
+              onReady={() => setCameraState({ status: 'ready' })}
+              onError={(cause) => setCameraState({ status: 'failed', cause })}
+            />
+          )
         )}
-        <CaptureHeader draft={draft} liveLocation={capture.liveLocation} />
-        <Column gap="sm" style={styles.messages}>
-          {capture.error !== null && (
-            <Notice
-              tone="error"
-              message={
-                capture.error instanceof TimeoutError
-                  ? t('capture.timeout')
-                  : describeError(capture.error)
-              }
-            />
-          )}
-          {showsGuide && (
-            <Tag
-              isLarge
-              tone="overlay"
-              lineCount={2}
-              label={t('capture.reminder')}
-              style={styles.reminder}
-            />
-          )}
-        </Column>
-      </Column>
+        {showsGuide && <LevelBubble gravity={capture.gravity} tiltDeg={capture.tiltDeg} />}
+      </Viewfinder>
       <CaptureControls
         isVertical={width > height}
         facing={capture.facing}
@@ -112,6 +112,6 @@ export function CaptureScreen({ navigation, route: { params } }: RootScreenProps
 
 const styles = StyleSheet.create({
   landscape: { flexDirection: 'row' },
-  messages: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.xl },
-  reminder: { alignSelf: 'center' },
+  messages: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
+  guide: { alignItems: 'center' },
 });

@@ -14,7 +14,7 @@ export function MeasurementItemEditScreen({ route }: RootScreenProps<'Measuremen
 
   if (!items || countQuery.data === undefined) {
     return (
-      <Screen isNarrow title={t(itemId ? 'items.editTitle' : 'items.add')}>
+      <Screen hasMaxWidth title={t(itemId ? 'items.editTitle' : 'items.add')}>
         <QueryState queries={[itemsQuery, countQuery]} rowHeight={480} />
       </Screen>
     );

@@ -14,7 +14,7 @@ export function MeasurementItemsScreen({ navigation }: RootScreenProps<'Measurem
 
   return (
     <Screen
-      isNarrow
+      hasMaxWidth
       title={t('items.title')}
       subtitle={t('items.subtitle')}
       mainActions={

@@ -70,12 +70,12 @@ export function SettingsScreen() {
 
   return (
     <Screen
-      isNarrow
+      hasMaxWidth
       isTab={useRoute().name === 'Settings'}
       title={t('settings.title')}
       subtitle={t('settings.subtitle')}
     >
-      <ScrollContent isNarrow>
+      <ScrollContent hasMaxWidth>
         <Section title={t('settings.recording')}>
           <ListRow
             icon="ruler"

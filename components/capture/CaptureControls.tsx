@@ -31,7 +31,7 @@ function Control({ label, icon, isOn, onPress }: ControlProps) {
       <View style={[styles.disc, isOn && styles.activeDisc]}>
         <Icon name={icon} size={26} color={isOn ? 'onAccent' : 'onCamera'} />
       </View>
-      <Text variant="small" color="onCamera" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="small" color="onCamera" align="center" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Touchable>
@@ -108,8 +108,8 @@ const useStyles = createThemedStyles((colors) => {
     disc: { ...circle, width: 54, height: 54, backgroundColor: colors.cameraControl },
     activeDisc: { backgroundColor: colors.accent },
     shutter: {
-      width: 86,
-      height: 86,
+      width: 78,
+      height: 78,
       padding: 5,
       borderRadius: radii.full,
       borderWidth: 4,

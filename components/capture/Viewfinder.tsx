@@ -8,15 +8,24 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/tokens';
 import { useLayout, useMeasuredSize } from '@/hooks/useLayout';
 
+interface ViewfinderProps {
+  /** Positioned over the full height of the frame's column. */
+  overlay: ReactNode;
+  children: ReactNode;
+}
+
 /** Fits a 4:3 or 3:4 frame into the free area, since iOS crops the photo to the preview's shape. */
-export function Viewfinder({ children }: { children: ReactNode }) {
+export function Viewfinder({ overlay, children }: ViewfinderProps) {
   const layout = useLayout();
   const { size, onLayout } = useMeasuredSize();
   const aspectRatio = layout.width > layout.height ? 4 / 3 : 3 / 4;
   const width = size ? Math.min(size.width, size.height * aspectRatio) : '100%';
   return (
-    <View style={[styles.area, styles.aboveControls]} onLayout={onLayout}>
-      <View style={{ width, aspectRatio }}>{children}</View>
+    <View style={styles.area} onLayout={onLayout}>
+      <View style={[styles.column, { width }]}>
+        <View style={{ aspectRatio }}>{children}</View>
+        {overlay}
+      </View>
     </View>
   );
 }
@@ -27,7 +36,7 @@ interface CameraProblemProps {
   action: ButtonProps;
 }
 
-/** Takes the place of the viewfinder. */
+/** Takes the place of the preview. */
 export function CameraProblem({ title, message, action }: CameraProblemProps) {
   return (
     <View style={styles.area}>
@@ -47,6 +56,6 @@ export function CameraProblem({ title, message, action }: CameraProblemProps) {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  aboveControls: { justifyContent: 'flex-end' },
+  column: { flex: 1, justifyContent: 'flex-end' },
   problem: { maxWidth: 440, alignItems: 'center', padding: spacing.xxl },
 });

@@ -27,7 +27,7 @@ export function HighlightActions({ model }: { model: ComparisonModel }) {
   return (
     <Column>
       <Row gap="sm">
-        <SeriesMarker styleIndex={model.styleIndexes.get(series.key)} />
+        <SeriesMarker isHighlighted styleIndex={model.styleIndexes.get(series.key)} />
         <Text variant="strong" numberOfLines={1} style={styles.name}>
           {model.text.getUniqueName(series)}
         </Text>

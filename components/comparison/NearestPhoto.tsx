@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCardSurface } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Row } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/tokens';
@@ -24,7 +25,7 @@ interface NearestPhotoProps {
 export function NearestPhoto({ model, series, visit, cardWidth }: NearestPhotoProps) {
   const cardSurface = useCardSurface();
   const openSeriesRecords = useOpenSeriesRecords(model);
-  const name = model.text.getName(series);
+  const name = model.text.getUniqueName(series);
   const day = model.text.formatShortDay(visit.dayOffset);
   const photoPath = visit.observations[0]?.photoPath;
   if (photoPath === undefined) return null;
@@ -44,7 +45,9 @@ export function NearestPhoto({ model, series, visit, cardWidth }: NearestPhotoPr
       <Photo
         path={photoPath}
         style={cardWidth === undefined ? styles.thumbnailPhoto : styles.cardPhoto}
-      />
+      >
+        {cardWidth !== undefined && <Tag tone="overlay" label={day} style={styles.day} />}
+      </Photo>
       {cardWidth === undefined ? (
         <Caption variant="small" align="center" numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {day}
@@ -55,7 +58,6 @@ export function NearestPhoto({ model, series, visit, cardWidth }: NearestPhotoPr
           <Text variant="strong" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Caption style={styles.day}>{day}</Caption>
         </Row>
       )}
     </Touchable>
@@ -69,5 +71,5 @@ const styles = StyleSheet.create({
   cardPhoto: { height: 112 },
   caption: { paddingHorizontal: spacing.xs },
   name: { flex: 1 },
-  day: { flexShrink: 0 },
+  day: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
 });

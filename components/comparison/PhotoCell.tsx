@@ -55,7 +55,7 @@ export function PhotoCell({
 }: PhotoCellProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const cellStyle = { aspectRatio: isCompact ? 1 : 1.3 };
+  const cellStyle = { aspectRatio: isCompact ? 1.15 : 1.3 };
   const [visit] = visits;
   const [firstObservation, ...otherObservations] = visits.flatMap(
     ({ observations }) => observations,
@@ -71,6 +71,7 @@ export function PhotoCell({
   const values = listValues(visit.observations);
   const day = text.formatShortDay(visit.dayOffset);
   const value = values.length > 0 && text.formatValue(mean(values));
+  const caption = joinDetails([day, value]);
   const photoCount = t('counts.photos', { count: otherObservations.length + 1 });
   return (
     <Touchable
@@ -86,16 +87,18 @@ export function PhotoCell({
         {otherObservations.length > 0 && (
           <Tag tone="overlay" label={`+${otherObservations.length}`} style={styles.count} />
         )}
-        <View style={styles.captions}>
-          {isCompact && value && <Tag tone="overlay" label={value} />}
-          <Tag tone="overlay" label={isCompact ? day : joinDetails([day, value])} />
-        </View>
+        {!isCompact && <Tag tone="overlay" label={caption} style={styles.caption} />}
         {isSelected && (
           <View style={styles.selection}>
             <Icon name="check-circle" size={30} color="accent" />
           </View>
         )}
       </Photo>
+      {isCompact && (
+        <Caption variant="small" align="center">
+          {caption}
+        </Caption>
+      )}
     </Touchable>
   );
 }
@@ -108,14 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  captions: {
-    position: 'absolute',
-    left: spacing.xs,
-    right: spacing.xs,
-    bottom: spacing.xs,
-    alignItems: 'flex-start',
-    gap: 2,
-  },
+  caption: { position: 'absolute', left: spacing.xs, bottom: spacing.xs, maxWidth: '95%' },
   selection: {
     position: 'absolute',
     inset: 0,

@@ -40,12 +40,12 @@ function RowName({ model, series }: { model: ComparisonModel; series: GrowthSeri
 
 /** Fields as rows, and as many ranges of days as fit as columns. Buttons move through the rest. */
 export function PhotoGrid({ model }: { model: ComparisonModel }) {
-  const { isCompact, isWide } = useLayout();
+  const { isNarrow, isCompact, isWide } = useLayout();
   const openSeriesRecords = useOpenSeriesRecords(model);
   const pairing = usePhotoPairing();
   const { fieldSeries } = model.comparison;
   const allColumns = useMemo(() => buildPhotoColumns(fieldSeries), [fieldSeries]);
-  const columnCount = isWide ? 6 : isCompact ? 3 : 4;
+  const columnCount = isWide ? 6 : isNarrow ? 2 : isCompact ? 3 : 4;
   const maxStartIndex = Math.max(allColumns.length - columnCount, 0);
   const [requestedStartIndex, setStartIndex] = useState(0);
   const startIndex = clamp(requestedStartIndex, 0, maxStartIndex);

@@ -49,10 +49,10 @@ export function RankingRow({ model, entry, rank, onHighlight }: RankingRowProps)
       }}
       style={[styles.row, isHighlighted && styles.highlighted]}
     >
-      <SeriesMarker styleIndex={model.styleIndexes.get(series.key)} />
+      <SeriesMarker isHighlighted={isHighlighted} styleIndex={model.styleIndexes.get(series.key)} />
       <Column fills>
         <Row gap="sm" alignsTop style={styles.spread}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
           <Text

@@ -14,15 +14,16 @@ export function getSeriesColor(colors: Colors, styleIndex: number | undefined): 
 
 interface SeriesSwatchProps {
   styleIndex: number | undefined;
+  isHighlighted?: boolean;
   colors: Colors;
   x: number;
   y: number;
 }
 
 /** A piece of the series' line with its marker, centered on `x` and `y`. */
-export function SeriesSwatch({ styleIndex, colors, x, y }: SeriesSwatchProps) {
+export function SeriesSwatch({ styleIndex, isHighlighted, colors, x, y }: SeriesSwatchProps) {
   const linePath = `M${x - SERIES_MARKER_WIDTH / 2} ${y}h${SERIES_MARKER_WIDTH}`;
-  if (styleIndex === undefined)
+  if (styleIndex === undefined && !isHighlighted)
     return <Path d={linePath} stroke={colors.seriesMuted} strokeWidth={2} />;
 
   const color = getSeriesColor(colors, styleIndex);
@@ -30,7 +31,7 @@ export function SeriesSwatch({ styleIndex, colors, x, y }: SeriesSwatchProps) {
     <>
       <Path d={linePath} stroke={color} strokeWidth={2.5} />
       <Path
-        d={createMarkerPath([[x, y]], styleIndex)}
+        d={createMarkerPath([[x, y]], styleIndex ?? 0)}
         fill={color}
         stroke={colors.surface}
         strokeWidth={1}
@@ -39,17 +40,12 @@ export function SeriesSwatch({ styleIndex, colors, x, y }: SeriesSwatchProps) {
   );
 }
 
-export const SeriesMarker = memo(function SeriesMarker({
-  styleIndex,
-}: Pick<SeriesSwatchProps, 'styleIndex'>) {
+export const SeriesMarker = memo(function SeriesMarker(
+  props: Pick<SeriesSwatchProps, 'styleIndex' | 'isHighlighted'>,
+) {
   return (
     <Svg width={SERIES_MARKER_WIDTH} height={16} style={{ flexShrink: 0 }} aria-hidden>
-      <SeriesSwatch
-        styleIndex={styleIndex}
-        colors={useColors()}
-        x={SERIES_MARKER_WIDTH / 2}
-        y={8}
-      />
+      <SeriesSwatch {...props} colors={useColors()} x={SERIES_MARKER_WIDTH / 2} y={8} />
     </Svg>
   );
 });

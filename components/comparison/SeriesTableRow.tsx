@@ -5,6 +5,7 @@ import { Caption, Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/tokens';
 import type { GrowthRate } from '@/domain/comparison/growthRates';
 import type { TableRow, TableValueColumn } from '@/domain/comparison/seriesTable';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/locales';
 
 import { getDifferenceColor } from './RankingRow';
@@ -56,6 +57,7 @@ interface SeriesTableRowProps {
 }
 
 export function SeriesTableRow({ model, row, columns, isStacked }: SeriesTableRowProps) {
+  const { isNarrow } = useLayout();
   const cells = describeCells(row, model);
   return (
     <Row wraps={isStacked} gap="sm" style={[styles.row, isStacked && styles.stackedRow]}>
@@ -77,7 +79,9 @@ export function SeriesTableRow({ model, row, columns, isStacked }: SeriesTableRo
             key={column}
             accessible
             aria-label={[title, value, detail].filter(Boolean).join(', ')}
-            style={isStacked ? styles.stackedCell : { flex: getColumnFlex(column) }}
+            style={
+              isStacked ? { width: isNarrow ? '47%' : '31%' } : { flex: getColumnFlex(column) }
+            }
           >
             {isStacked && <Caption>{title}</Caption>}
             <Text
@@ -99,5 +103,4 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   stackedRow: { alignItems: 'flex-start' },
   stackedName: { width: '100%' },
-  stackedCell: { width: '31%' },
 });

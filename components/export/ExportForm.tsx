@@ -47,7 +47,7 @@ export function ExportForm({ folder, recordCount }: { folder: Folder; recordCoun
 
   return (
     <Screen
-      isNarrow
+      hasMaxWidth
       title={t('exporting.title')}
       subtitle={t('exporting.description')}
       mainActions={
@@ -62,7 +62,7 @@ export function ExportForm({ folder, recordCount }: { folder: Folder; recordCoun
         </View>
       }
     >
-      <ScrollContent isNarrow>
+      <ScrollContent hasMaxWidth>
         <HeroCard>
           <Column>
             <Text variant="overline" color="onPrimaryAccent">

@@ -25,7 +25,7 @@ interface FolderToolbarProps {
 }
 
 export function FolderToolbar({ view, onChangeView, onCompare, filter }: FolderToolbarProps) {
-  const { isWide, isCompact, pagePadding } = useLayout();
+  const { isWide, isCompact, isNarrow, pagePadding } = useLayout();
   const pageInset = { paddingHorizontal: pagePadding };
   return (
     <Column gap="sm" style={styles.toolbar}>
@@ -40,7 +40,12 @@ export function FolderToolbar({ view, onChangeView, onCompare, filter }: FolderT
         />
         {isWide && <FieldFilter {...filter} />}
         <Row style={!isWide && styles.shrink}>
-          <Chip icon="chart-line" label={t('folders.compareFields')} onPress={onCompare} />
+          <Chip
+            icon="chart-line"
+            label={t(isNarrow ? 'comparison.title' : 'folders.compareFields')}
+            accessibilityLabel={t('folders.compareFields')}
+            onPress={onCompare}
+          />
         </Row>
       </Row>
       {!isWide && <FieldFilter {...filter} contentStyle={pageInset} />}

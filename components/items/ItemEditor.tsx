@@ -46,7 +46,7 @@ export function ItemEditor({ itemId, initialItem, otherItems, valueCount }: Item
 
   return (
     <Screen
-      isNarrow
+      hasMaxWidth
       title={t(itemId ? 'items.editTitle' : 'items.add')}
       subtitle={t('items.title')}
       actions={
@@ -70,7 +70,7 @@ export function ItemEditor({ itemId, initialItem, otherItems, valueCount }: Item
       }
     >
       <FormFailure control={form.control} saveError={saving.error} />
-      <ScrollContent isNarrow>
+      <ScrollContent hasMaxWidth>
         <ItemInputs form={form} initialUnit={initialItem.unit} valueCount={valueCount} />
       </ScrollContent>
       {isDeleting && itemId && (

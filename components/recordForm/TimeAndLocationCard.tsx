@@ -16,26 +16,28 @@ import { getLocalDate, getLocalTime, replaceLocalDate, replaceLocalTime } from '
 import type { Timestamp } from '@/domain/types';
 import { showErrorToast } from '@/hooks/errorMessages';
 import type { FormLocation } from '@/hooks/useFormLocation';
+import { useLayout } from '@/hooks/useLayout';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { useRuntime } from '@/hooks/useRuntime';
 import { t } from '@/locales';
 
 function TimeInputs({ form }: { form: RecordForm }) {
+  const { isNarrow } = useLayout();
   const capturedAt = useWatch({ control: form.control, name: 'capturedAt' });
   const setCapturedAt = (timestamp: Timestamp) => {
     form.setValue('capturedAt', timestamp);
     form.setValue('timeSource', 'user');
   };
   return (
-    <Row alignsTop>
-      <Column style={styles.date}>
+    <Row alignsTop wraps>
+      <Column style={isNarrow ? styles.fullWidth : styles.date}>
         <DateInput
           label={t('recordForm.date')}
           value={getLocalDate(capturedAt)}
           onChange={(date) => setCapturedAt(replaceLocalDate(capturedAt, date))}
         />
       </Column>
-      <Column fills>
+      <Column style={isNarrow ? styles.fullWidth : styles.half}>
         <DateInput
           mode="time"
           label={t('recordForm.time')}
@@ -86,13 +88,14 @@ const COORDINATE_INPUTS = [
 ] as const;
 
 export function TimeAndLocationCard({ form, location }: LocationProps) {
+  const { isNarrow } = useLayout();
   return (
     <Card>
       <Heading>{t('recordForm.timeAndLocation')}</Heading>
       <TimeInputs form={form} />
-      <Row alignsTop>
+      <Row alignsTop wraps>
         {COORDINATE_INPUTS.map(({ name, dependent }) => (
-          <Column key={name} fills>
+          <Column key={name} style={isNarrow ? styles.fullWidth : styles.half}>
             <FormTextInput
               control={form.control}
               name={name}
@@ -121,6 +124,8 @@ export function TimeAndLocationCard({ form, location }: LocationProps) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+  half: { flex: 1 },
   date: { flex: 1.5 },
   refresh: { marginLeft: 'auto' },
 });

@@ -67,7 +67,7 @@ interface TimelineGroupProps {
 
 /** One field's days, oldest first. */
 export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
-  const { isCompact } = useLayout();
+  const { isNarrow, isCompact } = useLayout();
   const { formatDateRange, formatNumber } = useFormatter();
   const { data: series, error, refetch, isPlaceholderData } = useTimelineSeries(field, measurement);
   const label = formatFieldLabel(field.label);
@@ -98,9 +98,11 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
         </Column>
         {latestPoint && (
           <Row gap="sm" style={styles.trend}>
-            <Text variant="strong" align="right">
-              {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
-            </Text>
+            {!isNarrow && (
+              <Text variant="strong" align="right">
+                {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
+              </Text>
+            )}
             <Sparkline points={points} width={isCompact ? 56 : 120} />
           </Row>
         )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/tokens';
+import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Card } from './Card';
@@ -18,17 +19,18 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyCard({ icon, title, message, children }: EmptyStateProps) {
+function EmptyCard({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   return (
     <Card gap="lg" style={styles.card}>
-      <View style={styles.halo}>
+      <View style={!isNarrow && styles.halo}>
         <View style={styles.disc}>
           <Icon name={icon} size={46} color="primary" />
         </View>
       </View>
       <Column gap="sm">
-        <Text variant="title" role="heading" align="center">
+        <Text variant={isNarrow ? 'heading' : 'title'} role="heading" align="center">
           {title}
         </Text>
         <Text color="textSecondary" align="center">

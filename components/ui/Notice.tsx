@@ -27,17 +27,19 @@ export function Notice({ message, tone = 'neutral', icon, action, style }: Notic
   const { color, background } = TONES[tone];
   const backgroundColor = useColors()[background];
   return (
-    <Row gap="sm" style={[styles.notice, { backgroundColor }, style]}>
-      <Icon name={icon ?? ICONS[tone]} size={20} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
-        {message}
-      </Text>
+    <Row wraps style={[styles.notice, { backgroundColor }, style]}>
+      <Row gap="sm" style={styles.content}>
+        <Icon name={icon ?? ICONS[tone]} size={20} color={color} />
+        <Text
+          variant="caption"
+          color={color}
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </Row>
       {action && (
         <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
           <Text variant="label" color={tone === 'neutral' ? 'primaryText' : color}>
@@ -51,10 +53,17 @@ export function Notice({ message, tone = 'neutral', icon, action, style }: Notic
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: sizes.touchTarget,
+    gap: 0,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
+  // Below this width the action moves under the message.
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: sizes.touchTarget },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  action: {
+    marginLeft: 'auto',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -21,8 +21,8 @@ interface ScreenProps {
   subtitle?: string;
   /** A tab has no back button, and its rail covers the left inset. */
   isTab?: boolean;
-  /** Centers the header over narrow content. */
-  isNarrow?: boolean;
+  /** Centers the header over content of a limited width. */
+  hasMaxWidth?: boolean;
   actions?: ReactNode;
   /** In the header of a tablet; on a phone at the bottom, above the keyboard. */
   mainActions?: ReactNode;
@@ -33,7 +33,7 @@ export function Screen({
   title,
   subtitle,
   isTab = false,
-  isNarrow = false,
+  hasMaxWidth = false,
   actions,
   mainActions,
   children,
@@ -58,7 +58,10 @@ export function Screen({
         gap={isCompact ? 'sm' : 'md'}
         style={[
           styles.header,
-          isNarrow && [styles.narrowHeader, { maxWidth: sizes.formMaxWidth + 2 * pagePadding }],
+          hasMaxWidth && [
+            styles.centeredHeader,
+            { maxWidth: sizes.formMaxWidth + 2 * pagePadding },
+          ],
           {
             paddingHorizontal: pagePadding,
             paddingTop: insets.top + (isCompact ? spacing.md : spacing.xl),
@@ -116,5 +119,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   footerAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   headerAction: { minWidth: 130 },
-  narrowHeader: { width: '100%', alignSelf: 'center' },
+  centeredHeader: { width: '100%', alignSelf: 'center' },
 }));

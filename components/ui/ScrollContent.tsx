@@ -9,11 +9,11 @@ export const RevealContext = createContext<(view: View) => void>(() => undefined
 
 interface ScrollContentProps {
   /** Limits the width, so that a form is not stretched over a tablet. */
-  isNarrow?: boolean;
+  hasMaxWidth?: boolean;
   children: ReactNode;
 }
 
-export function ScrollContent({ isNarrow = false, children }: ScrollContentProps) {
+export function ScrollContent({ hasMaxWidth = false, children }: ScrollContentProps) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
@@ -42,7 +42,7 @@ export function ScrollContent({ isNarrow = false, children }: ScrollContentProps
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, isNarrow && styles.narrow]}
+        style={[styles.content, hasMaxWidth && styles.centered]}
       >
         <RevealContext value={revealView}>{children}</RevealContext>
       </View>
@@ -53,5 +53,5 @@ export function ScrollContent({ isNarrow = false, children }: ScrollContentProps
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingTop: spacing.xs },
   content: { flexGrow: 1, gap: spacing.lg },
-  narrow: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+  centered: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
 });

@@ -1,10 +1,10 @@
 import { buildTestSeries } from '@/tests/support/fixtures';
 
-import { createDayAxis, createValueAxis } from './chartScales';
+import { createDayAxis, createValueAxis, selectBandedSeries } from './chartScales';
 
 function createAxis(values, metric = 'value') {
   const { series } = buildTestSeries({ A: values.map((value, day) => [day, value]) });
-  return createValueAxis(series, metric, [200, 0]);
+  return createValueAxis({ series, bandedSeries: series, metric }, [200, 0]);
 }
 
 describe('the value axis', () => {
@@ -22,6 +22,20 @@ describe('the value axis', () => {
 
   it('has enough decimals to tell its ticks apart', () => {
     expect(createAxis([1.001, 1.005]).decimals).toBe(3);
+  });
+});
+
+describe('range bands', () => {
+  const buildSeries = (labels) =>
+    buildTestSeries(Object.fromEntries([...labels].map((label) => [label, [[1, 1]]]))).series;
+
+  it('are drawn for each of a few series', () => {
+    expect(selectBandedSeries(buildSeries('ABCDEF'), 'value', null)).toHaveLength(6);
+  });
+
+  it('are drawn only for the highlighted one of many', () => {
+    const series = buildSeries('ABCDEFG');
+    expect(selectBandedSeries(series, 'value', series[2].key)).toEqual([series[2]]);
   });
 });
 

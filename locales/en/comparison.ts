@@ -41,7 +41,8 @@ export const comparison = {
   rankLabel: 'Rank %{rank}',
   chartLabel: 'Chart of %{title}. The ranking gives its values as text.',
   legend: {
-    field: '≈ is worked out between two visits. A band shows a day’s lowest and highest sample.',
+    field:
+      '≈ is worked out between two visits. A band shows a day’s lowest and highest sample. Tap a row to highlight it.',
     folder:
       'A band shows the lowest and highest field. Hollow markers are days that only some fields cover.',
     rate: 'Each step is the average growth between two visits.',

@@ -39,8 +39,8 @@ for (const { width, height, insets } of SIZES) {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.addInitScript(scaleFonts, fontScale);
-          await runTour(app, async (name) => {
-            await page.waitForTimeout(SETTLE_MS);
+          await runTour(app, async (name, settleMs = SETTLE_MS) => {
+            await page.waitForTimeout(settleMs);
             await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
           });
         });

@@ -1,6 +1,6 @@
 import type { PreviewPage } from '../e2e/previewPage';
 
-type Capture = (name: string) => Promise<void>;
+type Capture = (name: string, settleMs?: number) => Promise<void>;
 type Tour = (app: PreviewPage, capture: Capture) => Promise<void>;
 
 const openApp = (app: PreviewPage, query = '') => app.openApp(`panel=hidden&${query}`);
@@ -68,7 +68,10 @@ const folders: Tour = async (app, capture) => {
   await app.pressControl('Export CSV');
   await app.pressControl('Include photos', 'switch');
   await capture('export');
-  await app.downloadFile('Export ZIP');
+  const download = app.downloadFile('Export ZIP');
+  await app.getText(/^Adding photo/).waitFor();
+  await capture('export-progress', 0);
+  await download;
   await capture('export-done');
 };
 
@@ -247,6 +250,12 @@ const edgeCases: Tour = async (app, capture) => {
   await capture('edge-compare-set-date');
   await app.pressControl('Cancel');
   await app.pressControl('Close');
+  for (const grouping of ['Folder means', 'Each field']) {
+    await app.openComparisonChoice('Fields');
+    await app.pressControl(grouping, 'radio');
+    await app.pressControl('Compare 4 fields');
+    if (grouping === 'Folder means') await capture('edge-compare-partial-mean');
+  }
   await app.openComparisonChoice('Line up by');
   await app.pressControl('Days after heading date', 'radio');
   await capture('edge-compare-unaligned');

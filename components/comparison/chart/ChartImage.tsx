@@ -9,7 +9,7 @@ import { joinDetails } from '@/hooks/formatter';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
 
-import { getMeasurementTitle } from '../comparisonText';
+import { describeSelection, getMeasurementTitle } from '../comparisonText';
 import { SERIES_MARKER_WIDTH, SeriesSwatch } from '../SeriesMarker';
 import type { ComparisonModel } from '../useComparisonModel';
 import { createChartLayout } from './chartLayout';
@@ -30,7 +30,7 @@ function Legend({ model: { comparison, styleIndexes, text } }: { model: Comparis
   ).length;
   const entries = styledSeries.map((series) => ({
     styleIndex: styleIndexes.get(series.key),
-    label: joinDetails([text.getName(series), text.getOrigin(series)]),
+    label: text.getUniqueName(series),
   }));
   if (mutedCount > 0)
     entries.push({
@@ -69,9 +69,13 @@ interface ChartImageProps {
 export function ChartImage({ model, measurement, size, ref }: ChartImageProps) {
   const layout = createChartLayout(
     model,
-    { width: CONTENT_WIDTH, height: PLOT.height },
+    { width: CONTENT_WIDTH, height: PLOT.height, highlightedKey: null },
     useFormatter(),
   );
+  const subtitle = joinDetails([
+    describeSelection(model.comparison.fields),
+    measurement.source === 'estimate' && t('estimates.warning'),
+  ]);
   const noteProps = { fontSize: 13, color: colors.textSecondary };
   return (
     <Svg ref={ref} {...size} viewBox={`0 0 ${CHART_IMAGE_SIZE.width} ${CHART_IMAGE_SIZE.height}`}>
@@ -79,13 +83,11 @@ export function ChartImage({ model, measurement, size, ref }: ChartImageProps) {
       <SvgLabel isBold fontSize={TITLE_FONT_SIZE} x={MARGIN} y={40} color={colors.text}>
         {fitText(getMeasurementTitle(measurement, model.metric), CONTENT_WIDTH, TITLE_FONT_SIZE)}
       </SvgLabel>
-      {measurement.source === 'estimate' && (
-        <SvgLabel {...noteProps} x={MARGIN} y={66}>
-          {t('estimates.warning')}
-        </SvgLabel>
-      )}
+      <SvgLabel {...noteProps} x={MARGIN} y={66}>
+        {fitText(subtitle, CONTENT_WIDTH, noteProps.fontSize)}
+      </SvgLabel>
       <G transform={`translate(${MARGIN} ${PLOT.top})`}>
-        <ChartPlot model={model} layout={layout} colors={colors} highlightedKey={null} />
+        <ChartPlot model={model} layout={layout} colors={colors} />
         <SvgLabel
           {...noteProps}
           x={(layout.plot.left + layout.plot.right) / 2}

@@ -11,7 +11,7 @@ import {
   removeOverlappingLabels,
   spreadLabels,
 } from '@/domain/comparison/chartLabels';
-import type { SeriesGeometry } from '@/domain/comparison/chartPaths';
+import { createMarkerPath, type SeriesGeometry } from '@/domain/comparison/chartPaths';
 import { t } from '@/locales';
 
 import { getSeriesColor } from '../SeriesMarker';
@@ -61,11 +61,18 @@ export function DirectLabels({ model, layout, colors, geometries }: SeriesLabels
   return spreadLabels(labels, plot.bottom).map(({ series, end: [endX, endY], y }) => (
     <Fragment key={series.key}>
       <Path
-        d={`M${endX + 7} ${endY}H${plot.right - 3}L${plot.right + LABEL_GAP - 4} ${y}`}
+        d={`M${endX + 7} ${endY}H${plot.right - 3}L${plot.right + LABEL_GAP - 18} ${y}`}
         fill="none"
         stroke={getSeriesColor(colors, model.styleIndexes.get(series.key))}
         strokeDasharray="1.5 3"
         strokeWidth={1.25}
+      />
+      <Path
+        d={createMarkerPath(
+          [[plot.right + LABEL_GAP - 11, y]],
+          model.styleIndexes.get(series.key) ?? 0,
+        )}
+        fill={getSeriesColor(colors, model.styleIndexes.get(series.key))}
       />
       <SvgLabel isBold color={colors.text} x={plot.right + LABEL_GAP} y={y}>
         {fitText(model.text.getUniqueName(series), labelWidth)}

@@ -16,7 +16,7 @@ import { ChartAxes, CoverageLabels, DirectLabels } from './ChartLabels';
 import type { ChartLayout } from './chartLayout';
 
 /** Shared by all bands, so that many overlapping ones stay lighter than the lines. */
-const TOTAL_BAND_OPACITY = 0.4;
+const TOTAL_BAND_OPACITY = 0.5;
 const MAX_BAND_OPACITY = 0.16;
 const DIMMED_OPACITY = 0.35;
 
@@ -72,39 +72,40 @@ interface ChartPlotProps {
   model: ComparisonModel;
   layout: ChartLayout;
   colors: Colors;
-  highlightedKey: string | null;
 }
 
 /** Everything of the chart but its cursor, as SVG content for the screen and the shared image. */
-export function ChartPlot({ model, layout, colors, highlightedKey }: ChartPlotProps) {
-  const { styleIndexes, metric } = model;
-  const isHighlighted = ({ series }: SeriesGeometry) => series.key === highlightedKey;
+export function ChartPlot({ model, layout, colors }: ChartPlotProps) {
+  const { styleIndexes } = model;
+  const isHighlighted = ({ series }: SeriesGeometry) => series.key === layout.highlightedKey;
   const [styled, muted] = partition(
     layout.geometries,
     (geometry) => styleIndexes.has(geometry.series.key) || isHighlighted(geometry),
   );
   const highlighted = styled.filter(isHighlighted);
   const emphasized = highlighted.length > 0 ? highlighted : styled;
-  const bandOpacity = Math.min(TOTAL_BAND_OPACITY / emphasized.length, MAX_BAND_OPACITY);
+  const bandedSeries = layout.bandedSeries.filter((series) =>
+    emphasized.some((geometry) => geometry.series === series),
+  );
+  const bandOpacity = Math.min(TOTAL_BAND_OPACITY / bandedSeries.length, MAX_BAND_OPACITY);
 
   return (
     <>
       <ChartAxes layout={layout} colors={colors} />
-      {metric === 'value' &&
-        emphasized.map(({ series }) => {
-          const color = getSeriesColor(colors, styleIndexes.get(series.key));
-          return (
-            <Path
-              key={series.key}
-              d={createBandPath(series.points, layout)}
-              fill={color}
-              fillOpacity={bandOpacity}
-              stroke={series.points.length === 1 ? color : 'none'}
-              strokeOpacity={MAX_BAND_OPACITY}
-              strokeWidth={8}
-            />
-          );
-        })}
+      {bandedSeries.map((series) => {
+        const color = getSeriesColor(colors, styleIndexes.get(series.key));
+        return (
+          <Path
+            key={series.key}
+            d={createBandPath(series.points, layout)}
+            fill={color}
+            fillOpacity={bandOpacity}
+            stroke={series.points.length === 1 ? color : 'none'}
+            strokeOpacity={MAX_BAND_OPACITY}
+            strokeWidth={8}
+          />
+        );
+      })}
       <MutedLines geometries={muted} colors={colors} />
       {sortBy(styled, isHighlighted).map((geometry) => (
         <G key={geometry.series.key} opacity={emphasized.includes(geometry) ? 1 : DIMMED_OPACITY}>

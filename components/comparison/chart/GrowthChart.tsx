@@ -63,8 +63,8 @@ function SizedChart({
   const formatter = useFormatter();
   const highlightedKey = useCursorStore((state) => state.highlightedKey);
   const layout = useMemo(
-    () => createChartLayout(model, { width, height }, formatter),
-    [model, width, height, formatter],
+    () => createChartLayout(model, { width, height, highlightedKey }, formatter),
+    [model, width, height, highlightedKey, formatter],
   );
   const { pointDays } = model.comparison;
   const gesture = useMemo(() => createChartGesture(layout, pointDays), [layout, pointDays]);
@@ -73,12 +73,7 @@ function SizedChart({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Svg testID="chart-plot" width={width} height={height}>
-          <ChartPlot
-            model={model}
-            layout={layout}
-            colors={colors}
-            highlightedKey={highlightedKey}
-          />
+          <ChartPlot model={model} layout={layout} colors={colors} />
         </Svg>
         <ChartCursor model={model} layout={layout} />
       </View>

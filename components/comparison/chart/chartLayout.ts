@@ -6,12 +6,19 @@ import {
   type ChartScales,
   type SeriesGeometry,
 } from '@/domain/comparison/chartPaths';
-import { createDayAxis, createValueAxis } from '@/domain/comparison/chartScales';
+import {
+  createDayAxis,
+  createValueAxis,
+  selectBandedSeries,
+} from '@/domain/comparison/chartScales';
+import type { GrowthSeries } from '@/domain/comparison/types';
 import type { Formatter } from '@/hooks/formatter';
 
 import type { ComparisonModel } from '../useComparisonModel';
 
-export const LABEL_GAP = 14;
+/** From the plot to a direct label, with the label's marker in between. */
+export const LABEL_GAP = 30;
+const TICK_GAP = 22;
 
 const CURSOR_LABEL_SPACE = 36;
 const DAY_AXIS_SPACE = 26;
@@ -29,6 +36,8 @@ export interface ChartLayout extends ChartScales {
   valueTicks: { y: number; text: string; isZero: boolean }[];
   dayTicks: { x: number; text: string }[];
   geometries: SeriesGeometry[];
+  bandedSeries: GrowthSeries[];
+  highlightedKey: string | null;
 }
 
 function measureLabelWidth({ comparison, text }: ComparisonModel, chartWidth: number): number {
@@ -40,13 +49,17 @@ function measureLabelWidth({ comparison, text }: ComparisonModel, chartWidth: nu
 
 export function createChartLayout(
   model: ComparisonModel,
-  { width, height }: { width: number; height: number },
+  { width, height, highlightedKey }: Pick<ChartLayout, 'width' | 'height' | 'highlightedKey'>,
   { formatNumber }: Formatter,
 ): ChartLayout {
   const { comparison, metric, text } = model;
   const top = CURSOR_LABEL_SPACE;
   const bottom = height - DAY_AXIS_SPACE;
-  const valueAxis = createValueAxis(comparison.series, metric, [bottom, top]);
+  const bandedSeries = selectBandedSeries(comparison.series, metric, highlightedKey);
+  const valueAxis = createValueAxis({ series: comparison.series, bandedSeries, metric }, [
+    bottom,
+    top,
+  ]);
   const valueTicks = valueAxis.ticks.map((value) => ({
     y: valueAxis.scale(value),
     text: formatNumber(value, valueAxis.decimals),
@@ -56,8 +69,7 @@ export function createChartLayout(
   const labelWidth = measureLabelWidth(model, width);
   const left = (max(valueTicks, (tick) => estimateTextWidth(tick.text)) ?? 0) + 8;
   const right = width - (labelWidth > 0 ? labelWidth + LABEL_GAP : 0);
-  const tickWidth =
-    estimateTextWidth(text.formatTick(comparison.pointDays.at(-1) ?? 0)) + LABEL_GAP + 8;
+  const tickWidth = estimateTextWidth(text.formatTick(comparison.pointDays.at(-1) ?? 0)) + TICK_GAP;
   const dayAxis = createDayAxis(
     comparison.pointDays,
     [left + MARKER_INSET, right - MARKER_INSET],
@@ -76,6 +88,8 @@ export function createChartLayout(
     labelWidth,
     valueTicks,
     dayTicks,
+    bandedSeries,
+    highlightedKey,
     geometries: comparison.series.map((series) => projectSeries(series, metric, scales)),
   };
 }

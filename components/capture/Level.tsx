@@ -1,41 +1,40 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { playLightHaptic } from '@/components/ui/haptics';
-import { Column } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { isLevel, type GravityVector } from '@/domain/tilt';
+import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/locales';
 
 const OUTER_RADIUS = 96;
 /** The bubble's center reaches this ring at 10°. */
 const LEVEL_RADIUS = 42;
-const PIXELS_PER_DEGREE = LEVEL_RADIUS / 10;
+const UNITS_PER_DEGREE = LEVEL_RADIUS / 10;
 const BUBBLE_RADIUS = 15;
 const CROSSHAIR_PATH = 'M-96 0h38M96 0h-38M0 -96v38M0 96v-38';
 
-interface LevelOverlayProps {
+interface LevelBubbleProps {
   gravity: GravityVector | null;
   tiltDeg: number | null;
 }
 
-function Level({ gravity, tiltDeg }: { gravity: GravityVector; tiltDeg: number }) {
+/** A spirit level at the center of its parent. Nothing without a reading. */
+export function LevelBubble({ gravity, tiltDeg }: LevelBubbleProps) {
   const colors = useColors();
-  const isWithinLimit = isLevel(tiltDeg);
-  const color = isWithinLimit ? colors.accent : colors.onCamera;
-  const distance = Math.min(tiltDeg * PIXELS_PER_DEGREE, OUTER_RADIUS - BUBBLE_RADIUS);
-  // A bubble rises, so it moves against gravity.
+  const { isCompact } = useLayout();
+  if (gravity === null || tiltDeg === null) return null;
+
+  const size = isCompact ? 160 : 200;
+  const color = isLevel(tiltDeg) ? colors.accent : colors.onCamera;
+  const distance = Math.min(tiltDeg * UNITS_PER_DEGREE, OUTER_RADIUS - BUBBLE_RADIUS);
+  // A bubble moves against gravity, and the y axis of SVG points down.
   const direction = Math.atan2(gravity.y, -gravity.x);
-
-  useEffect(() => {
-    if (isWithinLimit) playLightHaptic();
-  }, [isWithinLimit]);
-
   return (
-    <>
-      <Svg width={200} height={200} viewBox="-100 -100 200 200" aria-hidden>
+    <View aria-hidden style={styles.center}>
+      <Svg width={size} height={size} viewBox="-100 -100 200 200">
         <Circle
           r={OUTER_RADIUS}
           fill={colors.camera}
@@ -52,36 +51,30 @@ function Level({ gravity, tiltDeg }: { gravity: GravityVector; tiltDeg: number }
           fill={color}
         />
       </Svg>
-      <Tag
-        isLarge
-        tone={isWithinLimit ? 'accent' : 'overlay'}
-        icon={isWithinLimit ? 'check' : 'spirit-level'}
-        label={t(isWithinLimit ? 'capture.level' : 'capture.tilted', { degrees: tiltDeg })}
-      />
-    </>
+    </View>
   );
 }
 
-export function LevelOverlay({ gravity, tiltDeg }: LevelOverlayProps) {
-  return (
-    <Column gap="lg" style={styles.overlay}>
-      {gravity && tiltDeg !== null ? (
-        <Level gravity={gravity} tiltDeg={tiltDeg} />
-      ) : (
-        <Tag isLarge tone="overlay" icon="spirit-level" label={t('capture.noTilt')} />
-      )}
-    </Column>
-  );
+export function LevelTag({ tiltDeg }: { tiltDeg: number | null }) {
+  const isWithinLimit = tiltDeg !== null && isLevel(tiltDeg);
+  useEffect(() => {
+    if (isWithinLimit) playLightHaptic();
+  }, [isWithinLimit]);
+
+  if (isWithinLimit)
+    return (
+      <Tag isLarge tone="accent" icon="check" label={t('capture.level', { degrees: tiltDeg })} />
+    );
+  const label = tiltDeg === null ? t('capture.noTilt') : t('capture.tilted', { degrees: tiltDeg });
+  return <Tag isLarge tone="overlay" icon="spirit-level" label={label} />;
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  center: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    // Offsets the tag under the level, which puts the level itself at the center of the preview.
-    paddingTop: 60,
     pointerEvents: 'none',
   },
 });
