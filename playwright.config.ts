@@ -1,12 +1,11 @@
 import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 const PORT = 8090;
 const TABLET = { width: 1194, height: 834 };
 const PHONE = { width: 390, height: 844 };
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+const chromiumPath = execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
   fullyParallel: true,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleRecord, createTestDatabase, HEIGHT_ITEM } from '@/tests/support/fixtures';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 /** The states that the stand-ins can be in. The first of each is its default. */
-export const CONTROL_OPTIONS = {
+const CONTROL_OPTIONS = {
   location: ['good', 'poor', 'slow', 'noFix', 'denied', 'disabled'],
   camera: ['granted', 'denied', 'broken'],
   tilt: ['3', '18', '60', 'none'],

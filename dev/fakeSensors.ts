@@ -4,7 +4,7 @@ import type { Clock, LocationService, MotionService, NetworkService } from '@/se
 import type { ControlStore } from './controls';
 
 /** Beside the N120 plot of the sample data. */
-export const FAKE_POSITION: Coordinates = { latitude: 14.168512, longitude: 121.254731 };
+const FAKE_POSITION: Coordinates = { latitude: 14.168512, longitude: 121.254731 };
 
 const FIX_INTERVAL_MS = 1000;
 const SLOW_FIX_DELAY_MS = 8000;

@@ -1,6 +1,16 @@
 import { createLocationFormValues, type RecordFormValues } from './recordForm';
 import type { CropRecord, RecordLocation, RecordPhoto, Timestamp } from './types';
 
+/** A photo as the camera or the gallery delivered it. */
+export interface PhotoSource {
+  /** A temporary file. */
+  uri: string;
+  tiltDeg: number | null;
+  capturedAt: Timestamp;
+  timeSource: 'photo' | 'fallback';
+  location: RecordLocation | null;
+}
+
 /** A record being entered or edited. It is stored as JSON, so a change of shape needs a migration. */
 export interface RecordDraft {
   /** The id that the record has, or gets when it is saved. */
@@ -10,6 +20,8 @@ export interface RecordDraft {
   /** Null until the first photo has been written. */
   photo: RecordPhoto | null;
   form: RecordFormValues;
+  /** Set while that photo is being resized, which is when a process is most often killed. */
+  pendingSource?: PhotoSource;
 }
 
 export interface EditableDraft extends RecordDraft {
@@ -62,22 +74,16 @@ export function createDraftFromRecord(record: CropRecord): EditableDraft {
   };
 }
 
-export interface PhotoMetadata {
-  capturedAt: Timestamp;
-  timeSource: 'photo' | 'fallback';
-  location: RecordLocation | null;
-}
-
-/** Sets the photo, with its time and location unless the user has set those. */
+/** Sets the photo, with the time and location of `source` unless the user has set those. */
 export function applyPhotoToDraft(
-  draft: RecordDraft,
+  { recordId, folderId, isNew, form }: RecordDraft,
   photo: RecordPhoto,
-  { capturedAt, timeSource, location }: PhotoMetadata,
+  { capturedAt, timeSource, location }: PhotoSource,
 ): EditableDraft {
-  const form = {
-    ...draft.form,
-    ...(draft.form.timeSource !== 'user' && { capturedAt, timeSource }),
-    ...(draft.form.locationSource !== 'user' && createLocationFormValues(location)),
+  const updatedForm = {
+    ...form,
+    ...(form.timeSource !== 'user' && { capturedAt, timeSource }),
+    ...(form.locationSource !== 'user' && createLocationFormValues(location)),
   };
-  return { ...draft, photo, form };
+  return { recordId, folderId, isNew, photo, form: updatedForm };
 }

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPendingEstimate } from '@/db/estimateRepository';
 import { listFieldSummaries, renameField } from '@/db/fieldRepository';

@@ -5,7 +5,7 @@ import { isDraftEditable, type EditableDraft } from '@/domain/drafts';
 
 import { deleteExportFiles } from './export/exportFiles';
 import { deletePendingFiles } from './photoFiles';
-import { attachPhoto, createGallerySource } from './recordLifecycle';
+import { createGallerySource, importPhoto } from './recordLifecycle';
 import type { Runtime, Services } from './types';
 
 export interface Launch {
@@ -14,10 +14,14 @@ export interface Launch {
   recoveredDraft: EditableDraft | null;
 }
 
-async function attachPendingGalleryPhoto(runtime: Runtime): Promise<void> {
-  const [draft] = await listDrafts(runtime.database);
-  const image = draft && (await runtime.gallery.getPendingImage());
-  if (draft && image) await attachPhoto(runtime, draft, createGallerySource(image, runtime.clock));
+/** Tries once, without `pendingSource`, so that a photo that crashes the app cannot do so again. */
+async function importInterruptedPhoto(runtime: Runtime): Promise<void> {
+  const [newestDraft] = await listDrafts(runtime.database);
+  if (!newestDraft) return;
+  const { pendingSource, ...draft } = newestDraft;
+  const image = await runtime.gallery.getPendingImage();
+  const source = image ? createGallerySource(image, runtime.clock) : pendingSource;
+  if (source) await importPhoto(runtime, draft, source);
 }
 
 async function deleteDraftsWithoutPhoto({ database }: Runtime): Promise<void> {
@@ -34,7 +38,7 @@ export async function launchApp(services: Services): Promise<Launch> {
   await Promise.allSettled([
     deleteExportFiles(runtime.cacheFiles),
     failInterruptedEstimates(runtime.database),
-    attachPendingGalleryPhoto(runtime).finally(() => deleteDraftsWithoutPhoto(runtime)),
+    importInterruptedPhoto(runtime).finally(() => deleteDraftsWithoutPhoto(runtime)),
   ]);
   void deletePendingFiles(runtime);
 

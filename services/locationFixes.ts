@@ -3,7 +3,7 @@ import type { RecordLocation } from '@/domain/types';
 
 import type { LocationAccess, PositionReading, Services, Unsubscribe } from './types';
 
-export const LOCATION_TIMEOUT_MS = 15_000;
+const LOCATION_TIMEOUT_MS = 15_000;
 /** A walking user covers about 5 m in this time, which is the accuracy of a good fix. */
 const MAX_FIX_AGE_MS = 4000;
 const SUFFICIENT_ACCURACY_M = 15;

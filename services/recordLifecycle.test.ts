@@ -154,6 +154,30 @@ describe('attachPhoto', () => {
 });
 
 describe('launchApp', () => {
+  /** Starts `task`, and abandons it inside the resizing of its photo. */
+  function killDuringResize(device, task) {
+    return new Promise((resolve) => {
+      jest
+        .spyOn(device.services.images, 'renderJpeg')
+        .mockImplementationOnce(() => new Promise(resolve));
+      task();
+    });
+  }
+
+  it('recovers a photo whose resizing was interrupted', async () => {
+    const device = await createDeviceWithRecord();
+    await killDuringResize(device, () => OPERATIONS.save.run(device));
+    const { recoveredDraft } = await launchApp(device.services);
+    expect(await device.readImage(recoveredDraft.photo.path)).toMatchObject({ name: 'new' });
+  });
+
+  it('gives up on a photo that also kills the next launch', async () => {
+    const device = await createDeviceWithRecord();
+    await killDuringResize(device, () => OPERATIONS.save.run(device));
+    await killDuringResize(device, () => launchApp(device.services));
+    expect((await launchApp(device.services)).recoveredDraft).toBeNull();
+  });
+
   it('opens a database that can no longer be written', async () => {
     const device = await createDeviceWithRecord();
     jest

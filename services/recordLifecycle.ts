@@ -7,7 +7,7 @@ import {
   applyPhotoToDraft,
   createNewDraft,
   type EditableDraft,
-  type PhotoMetadata,
+  type PhotoSource,
   type RecordDraft,
 } from '@/domain/drafts';
 import { parseExifLocation, parseExifTime } from '@/domain/exif';
@@ -18,19 +18,13 @@ import { getCurrentTimestamp } from './clock';
 import { deletePendingFiles, storePhoto } from './photoFiles';
 import type { Clock, PickedImage, Runtime } from './types';
 
-export interface PhotoSource extends PhotoMetadata {
-  /** A temporary file. */
-  uri: string;
-  tiltDeg: number | null;
-}
-
 export function startDraft(clock: Clock, folderId: string, fieldLabel: string | null): RecordDraft {
   const createdAt = getCurrentTimestamp(clock);
   return createNewDraft({ recordId: uuid.v4(), folderId, fieldLabel, createdAt });
 }
 
 /** Stores the photo and the draft. After a failure the stored draft still has its earlier photo. */
-export async function attachPhoto(
+export async function importPhoto(
   runtime: Runtime,
   draft: RecordDraft,
   source: PhotoSource,
@@ -49,6 +43,15 @@ export async function attachPhoto(
   } finally {
     runtime.images.deleteTemporaryImage(source.uri);
   }
+}
+
+/** Imports the photo so that the next launch can finish the import if the process is killed. */
+export function attachPhoto(
+  runtime: Runtime,
+  draft: RecordDraft,
+  source: PhotoSource,
+): Promise<EditableDraft> {
+  return importPhoto(runtime, { ...draft, pendingSource: source }, source);
 }
 
 /** A gallery photo has its own time and position, never the device's present position. */

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormFailure } from '@/components/ui/FormFailure';
 import { Screen, useMainActionStyle } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -83,17 +84,7 @@ export function ItemEditor({ itemId, initialItem, otherItems, valueCount }: Item
           onCancel={() => setIsDeleting(false)}
         />
       )}
-      {guard.isAsking && (
-        <ConfirmDialog
-          title={t('unsaved.title')}
-          message={t('unsaved.message')}
-          confirmLabel={t('actions.discard')}
-          cancelLabel={t('actions.keepEditing')}
-          isDestructive
-          onConfirm={guard.confirmLeave}
-          onCancel={guard.cancelLeave}
-        />
-      )}
+      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormFailure } from '@/components/ui/FormFailure';
 import { playLightHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/Notice';
@@ -23,6 +23,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSampleCaption } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { t } from '@/locales';
+import { showToast } from '@/store/toastStore';
 
 import { RecordFormBody, useHistoryRequest } from './RecordFormBody';
 
@@ -61,9 +62,13 @@ export function RecordEditor({ draft, savedRecord, items, awaitsFix }: RecordEdi
       location.forwardAwaitedFix(recordId);
       playLightHaptic();
       guard.releaseGuard();
-      if (nextScreen === 'camera')
-        navigation.replace('Capture', { folderId, fieldLabel: content.fieldLabel });
-      else navigation.popTo('RecordDetail', { recordId });
+      if (nextScreen === 'detail') {
+        navigation.popTo('RecordDetail', { recordId });
+        return;
+      }
+      // With a label, the next sample number on the camera confirms the save.
+      if (content.fieldLabel === null) showToast(t('recordForm.saved'));
+      navigation.replace('Capture', { folderId, fieldLabel: content.fieldLabel });
     })(),
   );
 
@@ -103,17 +108,11 @@ export function RecordEditor({ draft, savedRecord, items, awaitsFix }: RecordEdi
         />
       )}
       <RecordFormBody form={form} draft={draft} context={context} location={location} />
-      {guard.isAsking && (
-        <ConfirmDialog
-          title={t(isNew ? 'recordForm.discardTitle' : 'unsaved.title')}
-          message={t(isNew ? 'recordForm.discardMessage' : 'unsaved.message')}
-          confirmLabel={t('actions.discard')}
-          cancelLabel={t('actions.keepEditing')}
-          isDestructive
-          onConfirm={() => discardForm().catch(showErrorToast).then(guard.confirmLeave)}
-          onCancel={guard.cancelLeave}
-        />
-      )}
+      <DiscardDialog
+        guard={guard}
+        subject={isNew ? 'newRecord' : 'changes'}
+        onDiscard={() => discardForm().catch(showErrorToast)}
+      />
     </Screen>
   );
 }

@@ -80,6 +80,11 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
   const stripRef = useRef<FlashListRef<Visit>>(null);
   useEffect(() => stripRef.current?.scrollToOffset({ offset: 0, animated: false }), [field.id]);
 
+  const latestValue = latestPoint && (
+    <Text variant="strong" align="right">
+      {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
+    </Text>
+  );
   const caption = (
     <Caption>
       {joinDetails([
@@ -94,15 +99,11 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
       <Row gap="sm" style={styles.header}>
         <Column fills>
           <Heading numberOfLines={2}>{label}</Heading>
-          {!isCompact && caption}
+          {!isCompact && !isNarrow && caption}
         </Column>
         {latestPoint && (
           <Row gap="sm" style={styles.trend}>
-            {!isNarrow && (
-              <Text variant="strong" align="right">
-                {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
-              </Text>
-            )}
+            {!isNarrow && latestValue}
             <Sparkline points={points} width={isCompact ? 56 : 120} />
           </Row>
         )}
@@ -113,7 +114,12 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
           onPress={onOpenMenu}
         />
       </Row>
-      {isCompact && <View style={styles.caption}>{caption}</View>}
+      {(isCompact || isNarrow) && (
+        <Row wraps gap="xs" style={styles.caption}>
+          {caption}
+          {isNarrow && latestValue}
+        </Row>
+      )}
       <View
         aria-hidden={isPlaceholderData}
         style={[styles.strip, isPlaceholderData && styles.hidden]}
@@ -157,7 +163,11 @@ const styles = StyleSheet.create({
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   trend: { maxWidth: '50%' },
-  caption: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
+  caption: {
+    justifyContent: 'space-between',
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   strip: { height: TILE.photoHeight + spacing.xxxl },
   hidden: { opacity: 0, pointerEvents: 'none' },
   stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.sm },

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-export const SERIES_STYLE_COUNT = 8;
+const SERIES_STYLE_COUNT = 8;
 
 /** Style index by series key. A series without one is drawn as a thin grey line. */
 export type SeriesStyleIndexes = ReadonlyMap<string, number>;

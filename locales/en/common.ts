@@ -36,8 +36,14 @@ export const common = {
     samples: { one: '1 sample', other: '%{count} samples' },
   },
   unsaved: {
-    title: 'Discard your changes?',
-    message: 'What you changed here has not been saved.',
+    changes: {
+      title: 'Discard your changes?',
+      message: 'What you changed here has not been saved.',
+    },
+    newRecord: {
+      title: 'Discard this record?',
+      message: 'Its photo and what you typed will be removed.',
+    },
   },
   errors: {
     loadTitle: 'This could not be loaded',

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { runInThisContext } from 'node:vm';
-
 import busboy from 'busboy';
 
 import { createHttpEstimationClient } from './httpEstimationClient';

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-
 import range from 'lodash/range';
 
 import { reorderItems, setItemActive } from '@/db/itemRepository';

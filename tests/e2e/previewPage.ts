@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-
 import { test as base, expect, type Page } from '@playwright/test';
 
 type Name = string | RegExp;

@@ -177,7 +177,7 @@ const comparison: Tour = async (app, capture) => {
   await app.pressControl('Photos', 'radio');
   await capture('compare-photos');
   await app.pressControl('Side by side');
-  await app.pressControl(/^Photo of N0, Day 31/);
+  await app.pressControl(/^Photo of N0, Day 20/);
   await app.pressControl(/^Photo of N60, Day 20/);
   await capture('compare-photo-pair');
   await app.pressControl('Close');

@@ -7,7 +7,7 @@ import { hideToast } from '@/store/toastStore';
 import { createTestDevice } from './testDevice';
 
 /** 17 Aug 2026, 09:41 on the test device, which is at +09:00. */
-export const NOW = new Date('2026-08-17T00:41:00Z');
+const NOW = new Date('2026-08-17T00:41:00Z');
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });

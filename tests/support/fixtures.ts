@@ -6,7 +6,7 @@ import { BLANK_ITEM } from '@/domain/itemForm';
 
 import { createSqlJsConnection } from './sqlJsConnection';
 
-export const SOWING_DATE = '2026-05-01';
+const SOWING_DATE = '2026-05-01';
 
 export const HEIGHT_ITEM = { ...BLANK_ITEM, name: 'Height', unit: 'cm', max: 300 };
 export const NITROGEN_ITEM = {

@@ -1,5 +1,5 @@
 // A process cannot change its time zone, so a test runs this script once in each zone.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildGrowthSeries } from '@/domain/comparison/growthSeries';
 import { createTimestamp } from '@/domain/dates';

@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-
 import { parse } from 'papaparse';
 import { fromBuffer } from 'yauzl';
 
