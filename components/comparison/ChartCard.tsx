@@ -59,7 +59,7 @@ interface MeasurementHeadingProps {
 export function MeasurementHeading({ model, measurement, metric }: MeasurementHeadingProps) {
   return (
     <Column fills>
-      <Heading numberOfLines={2}>{getMeasurementTitle(measurement, metric)}</Heading>
+      <Heading>{getMeasurementTitle(measurement, metric)}</Heading>
       <Caption>{model.text.axisTitle}</Caption>
       {measurement.source === 'estimate' && (
         <Caption color="warning">{t('estimates.warning')}</Caption>

@@ -82,6 +82,7 @@ export function PhotoCell({
       ])}
       aria-selected={isSelected}
       onPress={onPress}
+      style={styles.touchable}
     >
       <Photo path={firstObservation.photoPath} style={cellStyle}>
         {otherObservations.length > 0 && (
@@ -104,6 +105,7 @@ export function PhotoCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  touchable: { gap: spacing.xs },
   gap: {
     alignItems: 'center',
     justifyContent: 'center',

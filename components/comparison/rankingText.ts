@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 
+import { getPointValue } from '@/domain/comparison/interpolation';
 import type { RankingEntry } from '@/domain/comparison/ranking';
 import { joinDetails } from '@/hooks/formatter';
 import { t } from '@/locales';
@@ -23,7 +24,7 @@ function describeGap(
       count: partialPoint.sampleCount,
       total: series.members.length,
     });
-    return { value: t('comparison.noValue'), note, basis: '' };
+    return { value: text.formatReading(getPointValue(partialPoint), 'value'), note, basis: '' };
   }
   const first = series.points[0];
   const last = series.points.at(-1);

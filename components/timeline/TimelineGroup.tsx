@@ -3,14 +3,12 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenRecords } from '@/components/navigation/useOpenRecords';
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Photo } from '@/components/ui/Photo';
-import { Column, Row } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
-import { Caption, Heading, Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/tokens';
 import type { Measurement } from '@/domain/comparison/choices';
@@ -22,11 +20,10 @@ import type { FieldSummary } from '@/domain/types';
 import { describeError } from '@/hooks/errorMessages';
 import { appendUnit, formatFieldLabel, joinDetails } from '@/hooks/formatter';
 import { useTimelineSeries } from '@/hooks/useComparison';
-import { useLayout } from '@/hooks/useLayout';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
 
-import { Sparkline } from './Sparkline';
+import { TimelineGroupHeader } from './TimelineGroupHeader';
 
 const TILE = { width: 126, photoHeight: 94 };
 
@@ -67,8 +64,7 @@ interface TimelineGroupProps {
 
 /** One field's days, oldest first. */
 export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
-  const { isNarrow, isCompact } = useLayout();
-  const { formatDateRange, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
   const { data: series, error, refetch, isPlaceholderData } = useTimelineSeries(field, measurement);
   const label = formatFieldLabel(field.label);
   const points = isPlaceholderData ? [] : (series?.points ?? []);
@@ -80,46 +76,16 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
   const stripRef = useRef<FlashListRef<Visit>>(null);
   useEffect(() => stripRef.current?.scrollToOffset({ offset: 0, animated: false }), [field.id]);
 
-  const latestValue = latestPoint && (
-    <Text variant="strong" align="right">
-      {appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)}
-    </Text>
-  );
-  const caption = (
-    <Caption>
-      {joinDetails([
-        t('counts.records', { count: field.recordCount }),
-        formatDateRange(field.firstDate, field.lastDate),
-      ])}
-    </Caption>
-  );
-
   return (
     <Card gap="sm" style={styles.card}>
-      <Row gap="sm" style={styles.header}>
-        <Column fills>
-          <Heading numberOfLines={2}>{label}</Heading>
-          {!isCompact && !isNarrow && caption}
-        </Column>
-        {latestPoint && (
-          <Row gap="sm" style={styles.trend}>
-            {!isNarrow && latestValue}
-            <Sparkline points={points} width={isCompact ? 56 : 120} />
-          </Row>
-        )}
-        <IconButton
-          icon="dots-vertical"
-          variant="plain"
-          label={t('actions.moreFor', { name: label })}
-          onPress={onOpenMenu}
-        />
-      </Row>
-      {(isCompact || isNarrow) && (
-        <Row wraps gap="xs" style={styles.caption}>
-          {caption}
-          {isNarrow && latestValue}
-        </Row>
-      )}
+      <TimelineGroupHeader
+        field={field}
+        points={points}
+        latestValue={
+          latestPoint && appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)
+        }
+        onOpenMenu={onOpenMenu}
+      />
       <View
         aria-hidden={isPlaceholderData}
         style={[styles.strip, isPlaceholderData && styles.hidden]}
@@ -160,13 +126,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
-  },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  trend: { maxWidth: '50%' },
-  caption: {
-    justifyContent: 'space-between',
-    marginTop: -spacing.md,
-    paddingHorizontal: spacing.lg,
   },
   strip: { height: TILE.photoHeight + spacing.xxxl },
   hidden: { opacity: 0, pointerEvents: 'none' },
