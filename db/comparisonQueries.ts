@@ -11,10 +11,10 @@ import type { Database } from './database';
 import { JSON_LIST, LOCAL_DATE, selectEstimateValue } from './sqlFragments';
 
 /**
- * The records of `fieldIds`, each field's oldest first, with one measurement and one date item.
+ * The records of `fieldIds`, oldest first, with one measurement and one date item.
  * Within one instant the date decides, so the order of entry cannot change an inherited origin date.
  */
-export function listObservations(
+export async function listObservations(
   database: Database,
   fieldIds: number[],
   measurement: Measurement | null,
@@ -24,20 +24,24 @@ export function listObservations(
     measurement?.source === 'estimate'
       ? selectEstimateValue(measurement.kind)
       : 'measured.number_value';
-  return database.getAll<Observation>(
-    `SELECT id AS recordId, field_id AS fieldId, captured_at AS capturedAt, photo_path AS photoPath,
-       ${value} AS value, origin.date_value AS originDate
+  // One JSON text crosses from SQLite to JavaScript much faster than thousands of rows.
+  const row = await database.getFirst<{ json: string }>(
+    `SELECT json_group_array(
+       json_object('recordId', id, 'fieldId', field_id, 'capturedAt', captured_at,
+         'photoPath', photo_path, 'value', ${value}, 'originDate', origin.date_value)
+       ORDER BY captured_at_ms, origin.date_value NULLS LAST, row_id) AS json
      FROM records
-     LEFT JOIN measurement_values AS measured ON measured.record_row_id = row_id AND measured.item_id = ?
+     LEFT JOIN measurement_values AS measured
+       ON measured.record_row_id = row_id AND measured.item_id = ?
      LEFT JOIN measurement_values AS origin ON origin.record_row_id = row_id AND origin.item_id = ?
-     WHERE field_id IN ${JSON_LIST}
-     ORDER BY field_id, captured_at_ms, originDate NULLS LAST, row_id`,
+     WHERE field_id IN ${JSON_LIST}`,
     [
       measurement?.source === 'item' ? measurement.id : null,
       alignment.kind === 'dateItem' ? alignment.id : null,
       JSON.stringify(fieldIds),
     ],
   );
+  return JSON.parse(row?.json ?? '[]') as Observation[];
 }
 
 export function listMeasurementUsages(
