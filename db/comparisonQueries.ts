@@ -1,3 +1,7 @@
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+
 import type {
   Alignment,
   DateItemUsage,
@@ -9,6 +13,8 @@ import { FLOAT_TOLERANCE } from '@/domain/numbers';
 
 import type { Database } from './database';
 import { JSON_LIST, LOCAL_DATE, selectEstimateValue } from './sqlFragments';
+
+const USAGE_BATCH_SIZE = 50;
 
 /**
  * The records of `fieldIds`, oldest first, with one measurement and one date item.
@@ -44,7 +50,7 @@ export async function listObservations(
   return JSON.parse(row?.json ?? '[]') as Observation[];
 }
 
-export function listMeasurementUsages(
+function readMeasurementUsages(
   database: Database,
   fieldIds: number[],
 ): Promise<MeasurementUsage[]> {
@@ -70,6 +76,21 @@ export function listMeasurementUsages(
      FROM series GROUP BY measurementId`,
     [JSON.stringify(fieldIds)],
   );
+}
+
+/** Reads a batch of fields at a time, which keeps SQLite's sorts small and lets other reads in. */
+export async function listMeasurementUsages(
+  database: Database,
+  fieldIds: number[],
+): Promise<MeasurementUsage[]> {
+  const usages: MeasurementUsage[] = [];
+  for (const batch of chunk(fieldIds, USAGE_BATCH_SIZE))
+    usages.push(...(await readMeasurementUsages(database, batch)));
+  return Object.entries(groupBy(usages, 'measurementId')).map(([measurementId, group]) => ({
+    measurementId,
+    changingFieldCount: sumBy(group, 'changingFieldCount'),
+    valueCount: sumBy(group, 'valueCount'),
+  }));
 }
 
 export function listDateItemUsages(

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
+import range from 'lodash/range';
 
 import { createPendingEstimate } from '@/db/estimateRepository';
 import { listFieldSummaries, renameField } from '@/db/fieldRepository';
@@ -39,6 +40,17 @@ describe('the default measurement', () => {
       createDayRecord(30, { 'N rate': 40 }),
     ]);
     expect(measurement.name).toBe('Height');
+  });
+
+  it('counts the fields of every batch', async () => {
+    const createChangingField = (name, label) => [
+      createDayRecord(10, { [name]: 1 }, label),
+      createDayRecord(20, { [name]: 2 }, label),
+    ];
+    const records = range(90).flatMap((index) =>
+      createChangingField(index < 40 ? 'N rate' : 'Height', `F${index}`),
+    );
+    expect((await loadDefaults(records)).measurement.name).toBe('Height');
   });
 
   it('has the most values on a tie', async () => {
