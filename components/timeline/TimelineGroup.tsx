@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenRecords } from '@/components/navigation/useOpenRecords';
@@ -27,7 +27,13 @@ import { TimelineGroupHeader } from './TimelineGroupHeader';
 
 const TILE = { width: 126, photoHeight: 94 };
 
-function DayTile({ label, visit, value }: { label: string; visit: Visit; value: string | null }) {
+interface DayTileProps {
+  label: string;
+  visit: Visit;
+  value: string | null;
+}
+
+const DayTile = memo(function DayTile({ label, visit, value }: DayTileProps) {
   const openRecords = useOpenRecords();
   const { formatShortDate, formatDate } = useFormatter();
   const recordCount = visit.observations.length;
@@ -54,7 +60,7 @@ function DayTile({ label, visit, value }: { label: string; visit: Visit; value: 
       </Caption>
     </Touchable>
   );
-}
+});
 
 interface TimelineGroupProps {
   field: FieldSummary;
@@ -66,7 +72,7 @@ interface TimelineGroupProps {
 export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
   const { formatNumber } = useFormatter();
   const { data: series, error, refetch, isPlaceholderData } = useTimelineSeries(field, measurement);
-  const label = formatFieldLabel(field.label);
+  const label = formatFieldLabel(series?.field?.label ?? null);
   const points = isPlaceholderData ? [] : (series?.points ?? []);
   const latestPoint = points.at(-1);
   const formatMean = (mean: number) =>
@@ -104,7 +110,7 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
             data={series?.visits}
             contentContainerStyle={styles.stripContent}
             renderItem={({ item: visit }) => {
-              const point = interpolateValue(points, visit.dayOffset)?.point;
+              const point = interpolateValue(series?.points ?? [], visit.dayOffset)?.point;
               return (
                 <DayTile
                   label={label}
