@@ -17,6 +17,8 @@ import { t } from '@/locales';
 import { FieldMenu } from './FieldMenu';
 import { TimelineGroup } from './TimelineGroup';
 
+const GROUP_HEIGHT = 200;
+
 interface TimelineProps {
   folderId: string;
   fields: FieldSummary[];
@@ -29,7 +31,7 @@ export function Timeline({ folderId, fields, selectedField }: TimelineProps) {
   const [isChoosing, setIsChoosing] = useState(false);
   const [menuField, setMenuField] = useState<FieldSummary | null>(null);
   const choiceQuery = useTimelineMeasurement(folderId, measurementId);
-  if (!choiceQuery.data) return <QueryState queries={[choiceQuery]} rowHeight={200} />;
+  if (!choiceQuery.data) return <QueryState queries={[choiceQuery]} rowHeight={GROUP_HEIGHT} />;
 
   const { measurement } = choiceQuery.data;
   return (
@@ -38,6 +40,7 @@ export function Timeline({ folderId, fields, selectedField }: TimelineProps) {
         data={selectedField ? [selectedField] : fields}
         keyExtractor={({ id }) => String(id)}
         contentContainerStyle={padding}
+        drawDistance={GROUP_HEIGHT / 2}
         ListHeaderComponent={
           measurement && (
             <Row wraps gap="sm" style={styles.header}>

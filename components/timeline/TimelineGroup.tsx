@@ -105,7 +105,7 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
         ) : (
           <List
             ref={stripRef}
-            drawDistance={TILE.width}
+            drawDistance={TILE.width / 2}
             horizontal
             data={series?.visits}
             contentContainerStyle={styles.stripContent}
