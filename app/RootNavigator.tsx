@@ -23,11 +23,11 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function TabNavigator() {
-  const { isWide } = useLayout();
+  const { hasRail } = useLayout();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     >
       <Tabs.Screen name="Folders" component={FoldersScreen} />
       <Tabs.Screen name="Compare" component={CompareScreen} />

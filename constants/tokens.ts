@@ -94,6 +94,8 @@ export const breakpoints = {
   medium: 600,
   /** From this width, the tab bar is a rail. */
   wide: 900,
+  /** Below this height, as on a phone in landscape, the tab bar is a rail too. */
+  short: 500,
 } as const;
 
 export const fonts = {

@@ -11,21 +11,25 @@ export const IsTabScreenContext = createContext(false);
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width < breakpoints.medium;
+  const isWide = width >= breakpoints.wide;
+  const isShort = !isCompact && height < breakpoints.short;
   return {
     width,
     height,
     isCompact,
     isNarrow: width / fontScale < breakpoints.narrow,
-    isWide: width >= breakpoints.wide,
+    isWide,
+    isShort,
+    hasRail: isWide || isShort,
     pagePadding: isCompact ? spacing.xl : TABLET_PAGE_PADDING,
   };
 }
 
 /** Padding for a screen's content that keeps it clear of the home bar and the floating tab bar. */
 export function useContentPadding() {
-  const { isWide, pagePadding } = useLayout();
+  const { hasRail, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(IsTabScreenContext) && !isWide;
+  const isAboveTabBar = use(IsTabScreenContext) && !hasRail;
   return {
     paddingHorizontal: pagePadding,
     paddingBottom: insets.bottom + spacing.xxl + (isAboveTabBar ? sizes.tabBar : 0),

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/tokens';
 import type { CameraFacing } from '@/domain/tilt';
+import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 import { t } from '@/locales';
 
@@ -53,10 +54,14 @@ interface CaptureControlsProps {
 export function CaptureControls({ isVertical, canShoot, isBusy, ...props }: CaptureControlsProps) {
   const styles = useStyles();
   const colors = useColors();
-  const groupStyle = [styles.group, !isVertical && styles.horizontal];
+  const { isShort } = useLayout();
+  const groupStyle = [styles.group, (!isVertical || isShort) && styles.horizontal];
   return (
     <View
-      style={[styles.controls, isVertical ? styles.sidebar : [styles.horizontal, styles.bottomBar]]}
+      style={[
+        styles.controls,
+        isVertical ? { width: isShort ? 190 : 132 } : [styles.horizontal, styles.bottomBar],
+      ]}
     >
       <View style={groupStyle}>
         <Control
@@ -100,10 +105,15 @@ const useStyles = createThemedStyles((colors) => {
   } as const;
   return {
     controls: { alignItems: 'center' },
-    sidebar: { width: 132 },
     bottomBar: { paddingHorizontal: spacing.xs, gap: spacing.xs, paddingVertical: spacing.xl },
     horizontal: { flexDirection: 'row' },
-    group: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.xs },
+    group: {
+      alignSelf: 'stretch',
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'space-evenly',
+      gap: spacing.xs,
+    },
     control: { alignItems: 'center', gap: spacing.xs, minWidth: 66, flexShrink: 1, minHeight: 88 },
     disc: { ...circle, width: 54, height: 54, backgroundColor: colors.cameraControl },
     activeDisc: { backgroundColor: colors.accent },

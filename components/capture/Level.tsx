@@ -24,10 +24,10 @@ interface LevelBubbleProps {
 /** A spirit level at the center of its parent. Nothing without a reading. */
 export function LevelBubble({ gravity, tiltDeg }: LevelBubbleProps) {
   const colors = useColors();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   if (gravity === null || tiltDeg === null) return null;
 
-  const size = isCompact ? 160 : 200;
+  const size = isShort ? 110 : isCompact ? 160 : 200;
   const color = isLevel(tiltDeg) ? colors.accent : colors.onCamera;
   const distance = Math.min(tiltDeg * UNITS_PER_DEGREE, OUTER_RADIUS - BUBBLE_RADIUS);
   // A bubble moves against gravity, and the y axis of SVG points down.

@@ -9,7 +9,7 @@ import { spacing } from '@/constants/tokens';
 import { useLayout, useMeasuredSize } from '@/hooks/useLayout';
 
 interface ViewfinderProps {
-  /** Positioned over the full height of the frame's column. */
+  /** Positioned over the frame, and in portrait also over the free space above it. */
   overlay: ReactNode;
   children: ReactNode;
 }
@@ -18,11 +18,12 @@ interface ViewfinderProps {
 export function Viewfinder({ overlay, children }: ViewfinderProps) {
   const layout = useLayout();
   const { size, onLayout } = useMeasuredSize();
-  const aspectRatio = layout.width > layout.height ? 4 / 3 : 3 / 4;
+  const isLandscape = layout.width > layout.height;
+  const aspectRatio = isLandscape ? 4 / 3 : 3 / 4;
   const width = size ? Math.min(size.width, size.height * aspectRatio) : '100%';
   return (
     <View style={styles.area} onLayout={onLayout}>
-      <View style={[styles.column, { width }]}>
+      <View style={[!isLandscape && styles.fullHeight, { width }]}>
         <View style={{ aspectRatio }}>{children}</View>
         {overlay}
       </View>
@@ -56,6 +57,6 @@ export function CameraProblem({ title, message, action }: CameraProblemProps) {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  column: { flex: 1, justifyContent: 'flex-end' },
+  fullHeight: { flex: 1, justifyContent: 'flex-end' },
   problem: { maxWidth: 440, alignItems: 'center', padding: spacing.xxl },
 });

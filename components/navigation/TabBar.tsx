@@ -18,21 +18,21 @@ const TABS: { name: keyof TabParamList; labelKey: TranslationKey; icon: IconName
   { name: 'Settings', labelKey: 'settings.title', icon: 'cog-outline' },
 ];
 
-/** Floats over the bottom of the screen, or stands as a rail at the left of a wide window. */
+/** Floats over the bottom of the screen, or stands as a rail at the left of a wide or short window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { hasRail } = useLayout();
   const activeName = state.routes[state.index]?.name;
 
   return (
     <View
       style={
-        isWide
+        hasRail
           ? [styles.railSlot, { paddingLeft: insets.left + spacing.xl }]
           : [styles.barSlot, { bottom: Math.max(insets.bottom, spacing.md) }]
       }
     >
-      <View role="tablist" style={[styles.surface, isWide ? styles.rail : styles.bar]}>
+      <View role="tablist" style={[styles.surface, hasRail ? styles.rail : styles.bar]}>
         {TABS.map(({ name, labelKey, icon }) => {
           const isActive = name === activeName;
           return (
@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-label={t(labelKey)}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}
-              style={[styles.tab, !isWide && styles.barTab]}
+              style={[styles.tab, !hasRail && styles.barTab]}
             >
               <View style={[styles.disc, isActive && styles.activeDisc]}>
                 {isActive && <GradientFill borderRadius={radii.full} />}

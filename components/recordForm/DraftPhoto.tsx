@@ -26,7 +26,7 @@ interface DraftPhotoProps {
 
 export function DraftPhoto({ form, draft, location }: DraftPhotoProps) {
   const navigation = useNavigation();
-  const { isWide, isCompact } = useLayout();
+  const { isWide, isCompact, isShort } = useLayout();
   const timeSource = useWatch({ control: form.control, name: 'timeSource' });
   const estimates = [
     useEstimateState(draft.recordId, 'yield'),
@@ -45,7 +45,10 @@ export function DraftPhoto({ form, draft, location }: DraftPhotoProps) {
       <Photo
         path={draft.photo.path}
         source="full"
-        style={[styles.photo, isWide ? styles.wholePhoto : { height: isCompact ? 150 : 280 }]}
+        style={[
+          styles.photo,
+          isWide ? styles.wholePhoto : { height: isCompact || isShort ? 150 : 280 },
+        ]}
       >
         {/* On a phone the location card is far below. */}
         {isCompact && (

@@ -41,7 +41,7 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { isCompact, isWide, pagePadding } = useLayout();
+  const { isCompact, hasRail, pagePadding } = useLayout();
   const hasFooter = isCompact && Boolean(mainActions);
 
   return (
@@ -51,7 +51,7 @@ export function Screen({
       keyboardVerticalOffset={hasFooter ? -insets.bottom : 0}
       style={[
         styles.screen,
-        { paddingLeft: isTab && isWide ? 0 : insets.left, paddingRight: insets.right },
+        { paddingLeft: isTab && hasRail ? 0 : insets.left, paddingRight: insets.right },
       ]}
     >
       <Row
