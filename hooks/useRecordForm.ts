@@ -52,16 +52,16 @@ export function useRecordForm(draft: EditableDraft, context: RecordFormContext) 
       throw error;
     }
   };
-  const commit = useWrite((runtime, content: RecordContent) =>
+  const writeRecord = useWrite((runtime, content: RecordContent) =>
     commitDraft(runtime, draft, content),
   );
-  const discard = useWrite(discardDraft);
+  const deleteDraft = useWrite(discardDraft);
 
   return {
     form,
     isEdited,
     draftError,
-    commitForm: (content: RecordContent) => closeDraft(() => commit(content)),
-    discardForm: () => closeDraft(() => discard(draft.recordId)),
+    commitForm: (content: RecordContent) => closeDraft(() => writeRecord(content)),
+    discardForm: () => closeDraft(() => deleteDraft(draft.recordId)),
   };
 }

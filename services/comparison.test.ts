@@ -23,12 +23,12 @@ const ITEMS = [NITROGEN_ITEM, HEIGHT_ITEM, { ...SOWING_ITEM, name: 'Heading date
 
 async function setUpComparison(records) {
   const context = await createTestDatabase({ items: ITEMS, records });
-  const load = (request = {}) =>
+  const loadRequest = (request = {}) =>
     loadComparison(context.database, { ...DEFAULT_COMPARISON_OPTIONS, ...request });
-  return { ...context, load };
+  return { ...context, loadRequest };
 }
 
-const loadDefaults = async (records) => (await setUpComparison(records)).load();
+const loadDefaults = async (records) => (await setUpComparison(records)).loadRequest();
 const createDayRecord = (day, values, fieldLabel = 'F1') =>
   createSampleRecord({ fieldLabel, capturedAt: createTimestampOnDay(day), values });
 
@@ -91,11 +91,11 @@ describe('the default alignment', () => {
 
 describe('loadComparison', () => {
   it('treats one label in two folders as two fields', async () => {
-    const { load, folderIds } = await setUpComparison([
+    const { loadRequest, folderIds } = await setUpComparison([
       createSampleRecord(),
       createSampleRecord({ folderName: 'Plot B' }),
     ]);
-    const { fieldSeries } = await load({
+    const { fieldSeries } = await loadRequest({
       selection: { folderIds: Object.values(folderIds), fieldIds: [] },
     });
     expect(fieldSeries.map(({ folderName }) => folderName)).toEqual(['Plot A', 'Plot B']);
@@ -111,12 +111,12 @@ describe('loadComparison', () => {
   });
 
   it('offers an inactive item only if it has values', async () => {
-    const { database, itemIds, load } = await setUpComparison([
+    const { database, itemIds, loadRequest } = await setUpComparison([
       createDayRecord(10, { Height: 20 }),
     ]);
     await setItemActive(database, itemIds.Height, false);
     await setItemActive(database, itemIds['N rate'], false);
-    expect((await load()).measurements.map(({ name, kind }) => name ?? kind)).toEqual([
+    expect((await loadRequest()).measurements.map(({ name, kind }) => name ?? kind)).toEqual([
       'Height',
       'yield',
       'biomass',
@@ -124,42 +124,44 @@ describe('loadComparison', () => {
   });
 
   it('reads only done estimates', async () => {
-    const { database, load } = await setUpComparison([
+    const { database, loadRequest } = await setUpComparison([
       createSampleRecord({ estimates: { yield: 5 } }),
       createSampleRecord(),
     ]);
     await createPendingEstimate(database, (await findLastRecord(database)).id, 'yield');
-    expect((await load({ measurementId: 'yield' })).fieldSeries[0].points).toMatchObject([
+    expect((await loadRequest({ measurementId: 'yield' })).fieldSeries[0].points).toMatchObject([
       { mean: 5, sampleCount: 1 },
     ]);
   });
 
   it('follows a renamed label', async () => {
-    const { database, load } = await setUpComparison([
+    const { database, loadRequest } = await setUpComparison([
       createSampleRecord(),
       createSampleRecord({ fieldLabel: 'F2' }),
     ]);
     const [field] = await listFieldSummaries(database, null);
     await renameField(database, field, 'North');
-    expect(await load({ selection: { folderIds: [], fieldIds: [field.id] } })).toMatchObject({
-      fields: [{ label: 'North' }],
-      hasDeletedChoice: false,
-    });
+    expect(await loadRequest({ selection: { folderIds: [], fieldIds: [field.id] } })).toMatchObject(
+      {
+        fields: [{ label: 'North' }],
+        hasDeletedChoice: false,
+      },
+    );
   });
 
   it('reports a deleted item, and falls back to the default', async () => {
-    const { database, itemIds, load } = await setUpComparison([
+    const { database, itemIds, loadRequest } = await setUpComparison([
       createDayRecord(10, { Height: 20 }),
     ]);
     await deleteItem(database, itemIds['N rate']);
-    expect(await load({ measurementId: itemIds['N rate'] })).toMatchObject({
+    expect(await loadRequest({ measurementId: itemIds['N rate'] })).toMatchObject({
       measurement: { name: 'Height' },
       hasDeletedChoice: true,
     });
   });
 
   it('reads no record of a field that is not selected', async () => {
-    const { connection, load } = await setUpComparison([
+    const { connection, loadRequest } = await setUpComparison([
       ...createFieldRecords('A', [[1, 1]]),
       ...createFieldRecords('B', [[1, 1]]),
     ]);
@@ -168,7 +170,7 @@ describe('loadComparison', () => {
       [],
     );
     const querySpy = jest.spyOn(connection, 'getAllAsync');
-    await load({ selection: { folderIds: [], fieldIds: [1] } });
+    await loadRequest({ selection: { folderIds: [], fieldIds: [1] } });
     const resultText = JSON.stringify(
       await Promise.all(querySpy.mock.results.map(({ value }) => value)),
     );

@@ -45,20 +45,20 @@ const NEW_RECORD = { label: 'F2', notes: 'new', height: 2, image: 'new' };
 
 const OPERATIONS = {
   save: {
-    run: (device) =>
+    runOperation: (device) =>
       savePhoto(device, startDraft(device.runtime.clock, device.record.folderId, null)),
     expectedRecords: [OLD_RECORD, NEW_RECORD],
   },
   retake: {
-    run: (device) => savePhoto(device, createDraftFromRecord(device.record)),
+    runOperation: (device) => savePhoto(device, createDraftFromRecord(device.record)),
     expectedRecords: [NEW_RECORD],
   },
   'record deletion': {
-    run: (device) => deleteRecordAndPhoto(device.runtime, device.record.id),
+    runOperation: (device) => deleteRecordAndPhoto(device.runtime, device.record.id),
     expectedRecords: [],
   },
   'folder deletion': {
-    run: (device) => deleteFolderAndPhotos(device.runtime, device.record.folderId),
+    runOperation: (device) => deleteFolderAndPhotos(device.runtime, device.record.folderId),
     expectedRecords: [],
   },
 };
@@ -109,7 +109,7 @@ async function readStateAfterRestart(device) {
   };
 }
 
-describe.each(Object.entries(OPERATIONS))('a %s', (_name, { run, expectedRecords }) => {
+describe.each(Object.entries(OPERATIONS))('a %s', (_name, { runOperation, expectedRecords }) => {
   it.each([
     ['an error', false],
     ['a kill', true],
@@ -118,14 +118,14 @@ describe.each(Object.entries(OPERATIONS))('a %s', (_name, { run, expectedRecords
     async (_failure, isKill) => {
       const countingDevice = await createDeviceWithRecord();
       const getStepCount = injectFailure(countingDevice, Infinity, false);
-      await run(countingDevice);
+      await runOperation(countingDevice);
       const stepCount = getStepCount();
       expect(stepCount).toBeGreaterThan(3);
 
       for (let failedStep = 1; failedStep <= stepCount; failedStep += 1) {
         const device = await createDeviceWithRecord();
         injectFailure(device, failedStep, isKill);
-        const [{ status }] = await Promise.allSettled([run(device)]);
+        const [{ status }] = await Promise.allSettled([runOperation(device)]);
         expect({ failedStep, ...(await readStateAfterRestart(device)) }).toEqual({
           failedStep,
           records: status === 'fulfilled' ? expectedRecords : [OLD_RECORD],
@@ -139,13 +139,13 @@ describe.each(Object.entries(OPERATIONS))('a %s', (_name, { run, expectedRecords
 describe('attachPhoto', () => {
   it('deletes the temporary files of the camera and the resizing', async () => {
     const device = await createDeviceWithRecord();
-    await OPERATIONS.save.run(device);
+    await OPERATIONS.save.runOperation(device);
     expect(device.temporaryImages.size).toBe(0);
   });
 
   it('writes a thumbnail of 480 px', async () => {
     const device = await createDeviceWithRecord();
-    await OPERATIONS.retake.run(device);
+    await OPERATIONS.retake.runOperation(device);
     expect(await device.readImage(device.services.documentFiles.listPaths()[1])).toMatchObject({
       width: 480,
       height: 360,
@@ -166,14 +166,14 @@ describe('launchApp', () => {
 
   it('recovers a photo whose resizing was interrupted', async () => {
     const device = await createDeviceWithRecord();
-    await killDuringResize(device, () => OPERATIONS.save.run(device));
+    await killDuringResize(device, () => OPERATIONS.save.runOperation(device));
     const { recoveredDraft } = await launchApp(device.services);
     expect(await device.readImage(recoveredDraft.photo.path)).toMatchObject({ name: 'new' });
   });
 
   it('gives up on a photo that also kills the next launch', async () => {
     const device = await createDeviceWithRecord();
-    await killDuringResize(device, () => OPERATIONS.save.run(device));
+    await killDuringResize(device, () => OPERATIONS.save.runOperation(device));
     await killDuringResize(device, () => launchApp(device.services));
     expect((await launchApp(device.services)).recoveredDraft).toBeNull();
   });

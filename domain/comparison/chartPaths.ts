@@ -29,9 +29,9 @@ export function projectSeries(
   metric: Metric,
   { dayScale, valueScale }: ChartScales,
 ): SeriesGeometry {
-  const project = (day: number, value: number): Position => [dayScale(day), valueScale(value)];
+  const projectValue = (day: number, value: number): Position => [dayScale(day), valueScale(value)];
   if (metric === 'value') {
-    const projectPoint = ({ dayOffset, mean }: SeriesPoint) => project(dayOffset, mean);
+    const projectPoint = ({ dayOffset, mean }: SeriesPoint) => projectValue(dayOffset, mean);
     const vertices = series.points.map(projectPoint);
     return {
       series,
@@ -45,11 +45,11 @@ export function projectSeries(
   return {
     series,
     vertices: rates.flatMap(({ from, to, ratePerDay }) => [
-      project(from.dayOffset, ratePerDay),
-      project(to.dayOffset, ratePerDay),
+      projectValue(from.dayOffset, ratePerDay),
+      projectValue(to.dayOffset, ratePerDay),
     ]),
     markers: rates.map(({ from, to, ratePerDay }) =>
-      project((from.dayOffset + to.dayOffset) / 2, ratePerDay),
+      projectValue((from.dayOffset + to.dayOffset) / 2, ratePerDay),
     ),
     hollowMarkers: [],
   };

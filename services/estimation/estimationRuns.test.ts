@@ -17,7 +17,7 @@ async function setUpRun({ isAllowed = true, sample = {}, ...controls } = {}) {
     database,
     record,
     estimateSpy: jest.spyOn(estimationClient, 'estimate').mockResolvedValue(RESULT),
-    run: () => runEstimation(device.runtime, record, 'yield', () => undefined),
+    requestYield: () => runEstimation(device.runtime, record, 'yield', () => undefined),
     readEstimates: () => device.queryRows('SELECT status, error_code FROM estimates'),
   };
 }
@@ -26,50 +26,50 @@ describe('runEstimation', () => {
   it.each([{ isAllowed: false }, { network: 'offline' }])(
     'sends nothing for %j',
     async (options) => {
-      const { run, estimateSpy } = await setUpRun(options);
-      await run();
+      const { requestYield, estimateSpy } = await setUpRun(options);
+      await requestYield();
       expect(estimateSpy).not.toHaveBeenCalled();
     },
   );
 
   it('is pending while the request runs', async () => {
-    const { run, estimateSpy, readEstimates } = await setUpRun();
+    const { requestYield, estimateSpy, readEstimates } = await setUpRun();
     let rowsDuringRequest;
     estimateSpy.mockImplementation(async () => {
       rowsDuringRequest = await readEstimates();
       return RESULT;
     });
-    await run();
+    await requestYield();
     expect(rowsDuringRequest).toMatchObject([{ status: 'pending' }]);
   });
 
   it('fails with PHOTO_MISSING without a photo file', async () => {
-    const { run, readEstimates } = await setUpRun({ sample: { image: null } });
-    await run();
+    const { requestYield, readEstimates } = await setUpRun({ sample: { image: null } });
+    await requestYield();
     expect(await readEstimates()).toEqual([{ status: 'failed', error_code: 'PHOTO_MISSING' }]);
   });
 
   it('drops the reply for a deleted record', async () => {
-    const { run, estimateSpy, readEstimates, database, record } = await setUpRun();
+    const { requestYield, estimateSpy, readEstimates, database, record } = await setUpRun();
     estimateSpy.mockImplementation(() => deleteRecord(database, record.id).then(() => RESULT));
-    await run();
+    await requestYield();
     expect(await readEstimates()).toEqual([]);
   });
 
   it('drops the reply for a replaced photo', async () => {
-    const { run, estimateSpy, readEstimates, database, record } = await setUpRun();
+    const { requestYield, estimateSpy, readEstimates, database, record } = await setUpRun();
     const retakenRecord = { ...record, photo: { ...record.photo, path: 'photos/new.jpg' } };
     estimateSpy.mockImplementation(() => saveRecord(database, retakenRecord).then(() => RESULT));
-    await run();
+    await requestYield();
     expect(await readEstimates()).toEqual([]);
   });
 
   it('keeps the reply for a record whose notes were edited', async () => {
-    const { run, estimateSpy, readEstimates, database, record } = await setUpRun();
+    const { requestYield, estimateSpy, readEstimates, database, record } = await setUpRun();
     estimateSpy.mockImplementation(() =>
       saveRecord(database, { ...record, notes: 'Edited' }).then(() => RESULT),
     );
-    await run();
+    await requestYield();
     expect(await readEstimates()).toMatchObject([{ status: 'done' }]);
   });
 });

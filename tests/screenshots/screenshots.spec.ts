@@ -1,5 +1,6 @@
 import { test } from '../e2e/previewPage';
-import { TOURS } from './tours';
+import * as comparisonTours from './comparisonTours';
+import * as recordingTours from './recordingTours';
 
 const SETTLE_MS = 600;
 
@@ -34,7 +35,7 @@ for (const { width, height, insets } of SIZES) {
     test.describe(variant, () => {
       test.use({ viewport: { width, height }, colorScheme });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
+      for (const [tourName, runTour] of Object.entries({ ...recordingTours, ...comparisonTours })) {
         test(tourName, async ({ app, page }) => {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
