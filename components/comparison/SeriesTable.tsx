@@ -25,7 +25,7 @@ import { useRanking } from './RankedDay';
 import { getColumnFlex, SeriesTableRow, TABLE_COLUMN_FLEX } from './SeriesTableRow';
 import type { ComparisonModel } from './useComparisonModel';
 
-const MIN_WIDTH_FOR_COLUMNS = 800;
+const MIN_WIDTH_FOR_COLUMNS = 1000;
 const ONE_TIME_COLUMNS: TableValueColumn[] = ['latest', 'difference', 'visitCount'];
 
 interface SortControlsProps {

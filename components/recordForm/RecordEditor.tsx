@@ -76,7 +76,7 @@ export function RecordEditor({ draft, savedRecord, items, awaitsFix }: RecordEdi
     <Screen
       title={t(isNew ? 'records.new' : 'recordForm.editTitle')}
       subtitle={
-        isCompact ? (sampleCaption ?? folder?.name) : joinDetails([folder?.name, sampleCaption])
+        isCompact ? (sampleCaption ?? folder?.name) : joinDetails([sampleCaption, folder?.name])
       }
       mainActions={
         <>

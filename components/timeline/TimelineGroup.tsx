@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import clamp from 'lodash/clamp';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useOpenRecords } from '@/components/navigation/useOpenRecords';
 import { Card } from '@/components/ui/Card';
@@ -25,7 +26,7 @@ import { t } from '@/locales';
 
 import { TimelineGroupHeader } from './TimelineGroupHeader';
 
-const TILE = { width: 126, photoHeight: 94 };
+const TILE = { width: 126, photoHeight: 94, maxFontScale: 1.3 };
 
 interface DayTileProps {
   label: string;
@@ -36,13 +37,14 @@ interface DayTileProps {
 const DayTile = memo(function DayTile({ label, visit, value }: DayTileProps) {
   const openRecords = useOpenRecords();
   const { formatShortDate, formatDate } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const recordCount = visit.observations.length;
   const title = joinDetails([label, formatDate(visit.date)]);
   return (
     <Touchable
       aria-label={joinDetails([title, value, t('counts.records', { count: recordCount })])}
       onPress={() => openRecords(title, listRecordIds([visit]))}
-      style={styles.tile}
+      style={[styles.tile, { width: TILE.width * clamp(fontScale, 1, TILE.maxFontScale) }]}
     >
       <Photo path={visit.observations[0]?.photoPath ?? ''} style={styles.photo}>
         {recordCount > 1 && (
@@ -54,9 +56,11 @@ const DayTile = memo(function DayTile({ label, visit, value }: DayTileProps) {
           />
         )}
       </Photo>
-      <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={TILE.maxFontScale}>
         {formatShortDate(visit.date)}
-        {value !== null && <Text variant="label">{`  ${value}`}</Text>}
+        {value !== null && (
+          <Text variant="label" maxFontSizeMultiplier={TILE.maxFontScale}>{`  ${value}`}</Text>
+        )}
       </Caption>
     </Touchable>
   );
@@ -136,7 +140,7 @@ const styles = StyleSheet.create({
   strip: { height: TILE.photoHeight + spacing.xxxl },
   hidden: { opacity: 0, pointerEvents: 'none' },
   stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  tile: { width: TILE.width, marginRight: spacing.sm, gap: spacing.xs + 2 },
+  tile: { marginRight: spacing.sm, gap: spacing.xs + 2 },
   photo: { height: TILE.photoHeight },
   count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

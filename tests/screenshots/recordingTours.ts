@@ -72,7 +72,7 @@ export async function captureRecording(app: PreviewPage, captureScreen: CaptureS
   await app.pressControl('N120');
   await app.pressControl('New record');
   await app.pressControl('Rice estimate', 'switch');
-  await captureScreen('captureScreen');
+  await captureScreen('capture');
   await app.pressControl('Take photo');
   await app.getInput('Plant height').fill('96.5');
   await captureScreen('record-edit');
@@ -87,21 +87,21 @@ export async function captureRecording(app: PreviewPage, captureScreen: CaptureS
   await captureScreen('draft-resume');
   await app.pressControl('Discard');
   await app.pressControl('New record');
-  await captureScreen('captureScreen-tilted-no-location');
+  await captureScreen('capture-tilted-no-location');
   await app.pressControl('Take photo');
   await revealText(app, /^Location access is off/);
   await captureScreen('record-edit-location-denied');
   await openApp(app, 'camera=denied');
   await app.pressControl('Discard');
   await app.pressControl('New record');
-  await captureScreen('captureScreen-denied');
+  await captureScreen('capture-denied');
   await openApp(app, 'camera=broken');
   await app.pressControl('New record');
-  await captureScreen('captureScreen-broken');
+  await captureScreen('capture-broken');
   await openApp(app, 'storage=full&location=poor');
   await app.pressControl('New record');
   await app.pressControl('Take photo');
-  await captureScreen('captureScreen-disk-full');
+  await captureScreen('capture-disk-full');
 }
 
 export async function captureEstimates(app: PreviewPage, captureScreen: CaptureScreen) {
