@@ -1,7 +1,6 @@
 import { isColumnNameTaken } from './export/recordColumns';
 import {
-  formatDecimal,
-  getStoredDecimals,
+  formatStoredDecimal,
   MAX_DECIMALS,
   parseConstrainedNumber,
   type DecimalSeparator,
@@ -42,9 +41,7 @@ export function createItemFormValues(
   decimalSeparator: DecimalSeparator,
 ): ItemFormValues {
   const formatNumber = (value: unknown) =>
-    typeof value === 'number'
-      ? formatDecimal(value, getStoredDecimals(value, 0), decimalSeparator)
-      : '';
+    typeof value === 'number' ? formatStoredDecimal(value, 0, decimalSeparator) : '';
   return {
     name: item.name,
     type: item.type,

@@ -83,10 +83,14 @@ export function formatDecimal(
   return roundToDecimals(value, decimals).toFixed(decimals).replace('.', decimalSeparator);
 }
 
-/** At least `decimals`, and more for a value that was saved while its item allowed more. */
-export function getStoredDecimals(value: number, decimals: number): number {
+/** Shows at least `minDecimals`, and more for a value that was saved while its item allowed more. */
+export function formatStoredDecimal(
+  value: number,
+  minDecimals: number,
+  decimalSeparator: DecimalSeparator,
+): string {
   const fraction = String(value).split('.')[1] ?? '';
-  return Math.max(decimals, fraction.length);
+  return formatDecimal(value, Math.max(minDecimals, fraction.length), decimalSeparator);
 }
 
 /** Decimals for a mean or a difference: the item's, and one for a fraction of an integer item. */

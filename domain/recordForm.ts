@@ -1,7 +1,7 @@
 import { COORDINATE_DECIMALS, createCoordinates, MAX_LATITUDE, MAX_LONGITUDE } from './geography';
 import {
   formatDecimal,
-  getStoredDecimals,
+  formatStoredDecimal,
   parseConstrainedNumber,
   type DecimalSeparator,
 } from './numbers';
@@ -63,7 +63,7 @@ export function formatInputText(
   decimalSeparator: DecimalSeparator,
 ): string {
   if (typeof value !== 'number') return value ?? '';
-  return formatDecimal(value, getStoredDecimals(value, 0), decimalSeparator);
+  return formatStoredDecimal(value, 0, decimalSeparator);
 }
 
 /** The item's default for a new record, else the saved value. */

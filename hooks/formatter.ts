@@ -1,6 +1,11 @@
 import { addDays, getLocalDate, getLocalTime } from '@/domain/dates';
 import { ESTIMATE_QUANTITIES, type EstimateKind } from '@/domain/estimates';
-import { formatDecimal, getStoredDecimals, type DecimalSeparator } from '@/domain/numbers';
+import {
+  formatDecimal,
+  formatStoredDecimal,
+  getMeanDecimals,
+  type DecimalSeparator,
+} from '@/domain/numbers';
 import type { DateFormat } from '@/domain/settings';
 import type {
   CalendarDate,
@@ -52,7 +57,7 @@ export function createFormatter(dateFormat: DateFormat, separator: DecimalSepara
   const formatNumber = (value: number, decimals: number) =>
     formatDecimal(value, decimals, separator);
   const formatStoredNumber = (value: number, decimals = 0) =>
-    formatNumber(value, getStoredDecimals(value, decimals));
+    formatStoredDecimal(value, decimals, separator);
   const formatDate = (date: CalendarDate) => formatDateAs(date, dateFormat);
   const formatShortDate = (date: CalendarDate) =>
     formatCalendarDate(date, DATE_PATTERNS[dateFormat].withoutYear);
@@ -63,6 +68,9 @@ export function createFormatter(dateFormat: DateFormat, separator: DecimalSepara
     formatStoredNumber,
     formatDate,
     formatShortDate,
+
+    formatMean: (value: number, itemDecimals: number) =>
+      formatNumber(value, getMeanDecimals(value, itemDecimals)),
 
     formatRelativeDate: (date: CalendarDate) => {
       if (date === getToday()) return t('states.today');

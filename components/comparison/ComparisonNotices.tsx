@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { useMemo, useState } from 'react';
 
@@ -12,14 +13,10 @@ import { DataIssueSheet, describeIssue } from './DataIssueSheet';
 
 /** "No sowing date: F1 · No values: 3 fields" */
 function summarizeIssues(issues: DataIssue[], comparison: Comparison): string {
-  const descriptions = issues.map((issue) => describeIssue(issue, comparison));
+  const issuesByDescription = groupBy(issues, (issue) => describeIssue(issue, comparison));
   return joinDetails(
-    uniq(descriptions).map((description) => {
-      const fields = uniq(
-        issues
-          .filter((_issue, index) => descriptions[index] === description)
-          .map(({ field }) => field),
-      );
+    Object.entries(issuesByDescription).map(([description, group]) => {
+      const fields = uniq(group.map(({ field }) => field));
       const subject =
         fields.length === 1 && fields[0]
           ? formatFieldLabel(fields[0].label)

@@ -1,4 +1,3 @@
-import mean from 'lodash/mean';
 import { View } from 'react-native';
 
 import type { PhotoPane } from '@/components/navigation/routes';
@@ -8,7 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Caption } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/tokens';
-import { listValues } from '@/domain/comparison/growthSeries';
+import { interpolateValue } from '@/domain/comparison/interpolation';
 import type { GrowthSeries, Visit } from '@/domain/comparison/types';
 import { joinDetails } from '@/hooks/formatter';
 import { useLayout } from '@/hooks/useLayout';
@@ -68,9 +67,9 @@ export function PhotoCell({
     );
   }
 
-  const values = listValues(visit.observations);
+  const point = interpolateValue(series.points, visit.dayOffset)?.point;
   const day = text.formatShortDay(visit.dayOffset);
-  const value = values.length > 0 && text.formatValue(mean(values));
+  const value = point && text.formatValue(point.mean);
   const caption = joinDetails([day, value]);
   const photoCount = t('counts.photos', { count: otherObservations.length + 1 });
   return (

@@ -7,7 +7,7 @@ import type { ValueAtDay } from '@/domain/comparison/interpolation';
 import type { Difference, Metric } from '@/domain/comparison/ranking';
 import type { GrowthSeries } from '@/domain/comparison/types';
 import { fromDayNumber } from '@/domain/dates';
-import { getMeanDecimals, getRateDecimals } from '@/domain/numbers';
+import { getRateDecimals } from '@/domain/numbers';
 import type { Field } from '@/domain/types';
 import { appendUnit, formatFieldLabel, joinDetails, type Formatter } from '@/hooks/formatter';
 import { t } from '@/locales';
@@ -53,7 +53,7 @@ export function createComparisonText(
   { measurement, alignment, fields }: Comparison,
   formatter: Formatter,
 ) {
-  const { formatNumber, formatDate, formatShortDate } = formatter;
+  const { formatNumber, formatMean, formatDate, formatShortDate } = formatter;
   const { decimals, unit } = measurement ?? { decimals: 0, unit: null };
   const isCalendar = alignment.kind === 'calendar';
   const labelCounts = countBy(fields, ({ label }) => `label:${label ?? ''}`);
@@ -64,7 +64,9 @@ export function createComparisonText(
     return isSplit && originDate ? `${label} (${formatDate(originDate)})` : label;
   };
   const formatValue = (value: number, metric: Metric = 'value') =>
-    formatNumber(value, (metric === 'rate' ? getRateDecimals : getMeanDecimals)(value, decimals));
+    metric === 'rate'
+      ? formatNumber(value, getRateDecimals(value, decimals))
+      : formatMean(value, decimals);
   const formatTick = (day: number) =>
     isCalendar ? formatShortDate(fromDayNumber(day)) : String(day);
   const formatDay = (day: number) =>

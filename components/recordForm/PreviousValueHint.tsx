@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/tokens';
-import { getMeanDecimals, roundToDecimals } from '@/domain/numbers';
+import { roundToDecimals } from '@/domain/numbers';
 import type { MeasurementItem, MeasurementValue, PreviousValue } from '@/domain/types';
 import { useFormatter } from '@/hooks/useSettings';
 import { t } from '@/locales';
@@ -24,15 +24,13 @@ export function PreviousValueHint({
   showsDefault,
   onCopy,
 }: PreviousValueHintProps) {
-  const { formatDate, formatShortDate, formatNumber } = useFormatter();
+  const { formatDate, formatShortDate, formatMean } = useFormatter();
   if (!previous) return showsDefault ? <Caption>{t('recordForm.default')}</Caption> : null;
 
   const { value, date } = previous;
   const copiedValue = typeof value === 'number' ? roundToDecimals(value, item.decimals) : value;
   const valueText =
-    typeof value === 'number'
-      ? formatNumber(value, getMeanDecimals(value, item.decimals))
-      : formatDate(value);
+    typeof value === 'number' ? formatMean(value, item.decimals) : formatDate(value);
   const differsFromDefault = showsDefault && copiedValue !== item.defaultValue;
   const text = t(
     differsFromDefault ? 'recordForm.defaultDiffers' : `recordForm.previous.${item.type}`,

@@ -16,7 +16,6 @@ import type { Measurement } from '@/domain/comparison/choices';
 import { listRecordIds } from '@/domain/comparison/growthSeries';
 import { interpolateValue } from '@/domain/comparison/interpolation';
 import type { Visit } from '@/domain/comparison/types';
-import { getMeanDecimals } from '@/domain/numbers';
 import type { FieldSummary } from '@/domain/types';
 import { describeError } from '@/hooks/errorMessages';
 import { appendUnit, formatFieldLabel, joinDetails } from '@/hooks/formatter';
@@ -74,13 +73,12 @@ interface TimelineGroupProps {
 
 /** One field's days, oldest first. */
 export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupProps) {
-  const { formatNumber } = useFormatter();
+  const { formatMean } = useFormatter();
   const { data: series, error, refetch, isPlaceholderData } = useTimelineSeries(field, measurement);
   const label = formatFieldLabel(series?.field?.label ?? null);
   const points = isPlaceholderData ? [] : (series?.points ?? []);
   const latestPoint = points.at(-1);
-  const formatMean = (mean: number) =>
-    formatNumber(mean, getMeanDecimals(mean, measurement?.decimals ?? 0));
+  const decimals = measurement?.decimals ?? 0;
 
   // A recycled group keeps its tiles mounted, hidden until its own field has been read.
   const stripRef = useRef<FlashListRef<Visit>>(null);
@@ -92,7 +90,8 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
         field={field}
         points={points}
         latestValue={
-          latestPoint && appendUnit(formatMean(latestPoint.mean), measurement?.unit ?? null)
+          latestPoint &&
+          appendUnit(formatMean(latestPoint.mean, decimals), measurement?.unit ?? null)
         }
         onOpenMenu={onOpenMenu}
       />
@@ -119,7 +118,7 @@ export function TimelineGroup({ field, measurement, onOpenMenu }: TimelineGroupP
                 <DayTile
                   label={label}
                   visit={visit}
-                  value={point ? formatMean(point.mean) : null}
+                  value={point ? formatMean(point.mean, decimals) : null}
                 />
               );
             }}

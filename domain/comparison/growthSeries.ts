@@ -38,7 +38,7 @@ export function createPoint(
   return { date, dayOffset, mean, sampleCount, min, max, standardDeviation, isInterpolated: false };
 }
 
-export function listValues(observations: Observation[]): number[] {
+function listValues(observations: Observation[]): number[] {
   return observations.map(({ value }) => value).filter((value) => value !== null);
 }
 
